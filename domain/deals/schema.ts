@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { MODES } from '../booking/offer';
+import { couponField, dateField, idField, line, orNull } from '../fields';
+import type { Point } from '../places/distance';
+
+const MAX_HOTEL_DISCOUNT_PCT = 30;
+const placeName = orNull(line(80));
+
+/** A deal as an editor writes it. Places are names, which publishing looks up. */
+export const dealSchema = z
+  .strictObject({
+    id: idField,
+    mode: z.enum(MODES),
+    title: line(80),
+    /** A deal with no code is automatic. */
+    code: orNull(couponField),
+    discountPct: z.number().positive().max(100),
+    /** Whole rupees. */
+    maxDiscount: z.int().positive(),
+    /** Both days count, on India's calendar. */
+    validFrom: dateField,
+    validTo: dateField,
+    appOnly: z.boolean().default(false),
+    earlyBirdDays: orNull(z.int().positive().max(365)),
+    lastMinute: z.boolean().default(false),
+    /** Limits the deal to one destination. */
+    onlyIn: placeName,
+    /** The search that a tap on the deal opens. */
+    opensFrom: placeName,
+    opensTo: placeName,
+  })
+  .refine((deal) => deal.validFrom <= deal.validTo, {
+    path: ['validTo'],
+    error: 'The last day is before the first',
+  })
+  .refine((deal) => deal.mode !== 'hotel' || deal.discountPct <= MAX_HOTEL_DISCOUNT_PCT, {
+    path: ['discountPct'],
+    error: `A hotel deal takes at most ${MAX_HOTEL_DISCOUNT_PCT}% off`,
+  });
+export type DealDraft = z.output<typeof dealSchema>;
+
+export interface DealPlace extends Point {
+  id: string;
+  name: string;
+}
+
+type PlaceKey = 'onlyIn' | 'opensFrom' | 'opensTo';
+export type Deal = Omit<DealDraft, PlaceKey> & Record<PlaceKey, DealPlace | null>;
