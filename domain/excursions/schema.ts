@@ -122,6 +122,7 @@ export const excursionSchema = z.strictObject({
     8,
   ).default([]),
   operator: z.strictObject({ name: line(80), phone: phoneField }),
+  options: withDistinctIds(option, 8).min(1),
   taxPct: z.number().min(0).max(50),
   /** Sales close this long before the start. */
   cutoffMinutes: z.int().min(0).max(20160).default(120),
