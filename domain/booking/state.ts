@@ -71,3 +71,8 @@ export function canChange(booking: Booking, now: Instant): boolean {
 export function isSelfService({ mode }: Booking): boolean {
   return mode === 'package' || mode === 'bus';
 }
+
+/** Every booking that was ever confirmed belongs in a trip, for as long as its account exists. */
+export function needsTrip({ pnr, tripId, contact }: Booking): boolean {
+  return pnr !== null && tripId === null && contact !== null;
+}

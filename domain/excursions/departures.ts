@@ -18,6 +18,7 @@ export interface Departure extends DepartureKey {
   holds: Record<string, { places: number; expiresAt: Instant }>;
   /** `cancelling` until every booking on a cancelled departure has been dealt with. */
   state: 'open' | 'cancelling' | 'cancelled';
+  cancelReason?: string;
 }
 
 export function departureId({ packageId, optionId, date, time }: DepartureKey): string {
