@@ -1,5 +1,5 @@
-import type { Card } from '@/domain/account';
 import type { PaymentMethod } from '@/domain/booking/booking';
+import type { Intent } from '@/domain/booking/payments';
 
 export interface IntentRequest {
   /** Our payment id. The same key always means the same intent. */
@@ -9,19 +9,13 @@ export interface IntentRequest {
   description: string;
   customerId: string;
   savedCardRef: string | null;
+  /** Saving a customer's card again gives the same `providerRef`. */
   saveCard: boolean;
   /** Where the provider's page sends the traveler afterwards. */
   returnUrl: string;
 }
 
-export type Intent =
-  /** Waiting for the traveler, on the provider's page. */
-  | { status: 'requires_action'; intentRef: string; url: string }
-  /** With the bank, and past cancelling. */
-  | { status: 'processing'; intentRef: string }
-  | { status: 'succeeded'; intentRef: string; card: Card | null }
-  /** Declined, with a reason fit to show, or cancelled, with none. */
-  | { status: 'failed'; intentRef: string | null; declineReason: string | null };
+export type { Intent };
 
 export interface RefundRequest {
   /** Our refund id. A key pays out at most once, and may be sent again after a failure. */

@@ -1,5 +1,6 @@
 import type { Contact } from '@/domain/account';
 import type { Offer } from '@/domain/booking/offer';
+import type { Reservation } from '@/domain/booking/orders';
 import type { SelectionOf } from '@/domain/booking/selection';
 import type { BusListing, BusOffer, SeatMap } from '@/domain/buses/offer';
 import type { FlightOffer } from '@/domain/flights/offer';
@@ -22,11 +23,7 @@ export interface SupplierOrder<T extends Offer> extends OrderKey {
   contact: Contact;
 }
 
-export interface Reservation {
-  revision: number;
-  supplierRef: string;
-  pnr: string;
-}
+export type { Reservation };
 
 /** `reason` is shown to the traveler. */
 export interface Refused {

@@ -1,0 +1,2 @@
+export const publishingActions = {};
+export const ratingActions = {};
