@@ -109,6 +109,8 @@ export interface Booking extends Order {
 
   change: Change | null;
   lastRevision: number;
+  /** Names the booking in calendars. `id` will not do: a seat hold shows it to anyone. */
+  calendarId: string;
   /** Counts what calendars must treat as an update: each change, and the cancellation. */
   sequence: number;
   cancellation: { key: string; refundPaise: number } | null;

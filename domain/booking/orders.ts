@@ -27,7 +27,13 @@ export function newOrder({ selection, offer, price }: Choice, revision: number, 
   return { ...price, revision, selection, details: offer, expiresAt, paidAt: null } satisfies Order;
 }
 
-export function newBooking(id: string, userId: string, choice: Choice, now: Instant): Booking {
+export function newBooking(
+  id: string,
+  userId: string,
+  choice: Choice,
+  now: Instant,
+  calendarId = id,
+): Booking {
   return {
     ...newOrder(choice, 0, now),
     id,
@@ -48,6 +54,7 @@ export function newBooking(id: string, userId: string, choice: Choice, now: Inst
     joinsSharedTrip: null,
     change: null,
     lastRevision: 0,
+    calendarId,
     sequence: 0,
     cancellation: null,
     payments: [],

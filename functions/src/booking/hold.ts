@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { purchaseOf } from '@/domain/booking/offer';
 import { newBooking } from '@/domain/booking/orders';
 import type { Selection } from '@/domain/booking/selection';
@@ -65,7 +67,7 @@ export const hold: Handler<'checkout', 'hold'> = (server, input, uid) => {
 
     const now = server.clock.now();
     const price = priceOf(purchaseOf(offer), deals, now, code);
-    const booking = newBooking(id, uid, { selection, offer, price }, now);
+    const booking = newBooking(id, uid, { selection, offer, price }, now, randomUUID());
     const batch = server.db.batch();
     holds.push({ bookingId: id, subject, expiresAt: booking.expiresAt });
     putIfUnchanged(batch, ledger, { holds });

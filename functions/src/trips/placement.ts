@@ -13,6 +13,7 @@ import type { Trip } from '@/domain/trips/trip';
 import { BookingFile } from '../booking/file';
 import type { Handler, Server } from '../server';
 import { putIfUnchanged, versioned } from '../versioned';
+import { bookingsIn } from './trips';
 
 /** Makes the batch fail if another of the traveler's bookings is placed or moved meanwhile. */
 async function guardTrips({ db }: Server, batch: WriteBatch, uid: string): Promise<void> {
@@ -38,11 +39,6 @@ function createTrip({ db }: Server, batch: WriteBatch, booking: Booking, arrange
 function renamed(trip: Trip, offers: Offer[]): Pick<Trip, 'name' | 'givenName'> {
   const givenName = nameTrip(offers);
   return { givenName, name: trip.name === trip.givenName ? givenName : trip.name };
-}
-
-async function bookingsIn({ db }: Server, tripId: string) {
-  return (await db.collection(COLLECTIONS.bookings).where('tripId', '==', tripId).select().get())
-    .docs;
 }
 
 export function placeInTrip(file: BookingFile): Promise<Booking> {
