@@ -1,0 +1,74 @@
+import type { Booking } from '../booking/booking';
+import { isLive } from '../booking/state';
+import { itemsOf, type ItineraryItem } from '../itinerary/items';
+import { distanceKm, type Point } from '../places/distance';
+import { dateOf, instantOf, type Instant, type LocalTime } from '../time';
+
+/** A moment at which the traveler has to be somewhere. */
+export interface TripEvent {
+  kind: 'flight' | 'bus' | 'excursion' | 'hotel_in' | 'hotel_out';
+  key: string;
+  /** For an excursion with a pickup, the time of the pickup. */
+  at: LocalTime;
+  booking: Booking;
+  item: ItineraryItem;
+  /** On a connecting flight, when the one before it lands. */
+  connectsFrom: LocalTime | null;
+  /** Its place in the order of the trip, which for a hotel may not be its own time. */
+  rank: Instant;
+}
+
+function landingsBefore({ details }: Booking): (LocalTime | undefined)[] {
+  if (details.mode !== 'flight') return [];
+  return details.journeys.flatMap(({ segments }) =>
+    segments.map((_, index) => segments[index - 1]?.to.at),
+  );
+}
+
+function eventsOfBooking(booking: Booking): TripEvent[] {
+  const landings = landingsBefore(booking);
+  return itemsOf(booking.details).flatMap((item, index) => {
+    const event = (kind: TripEvent['kind'], at: LocalTime): TripEvent => ({
+      kind,
+      key: `${booking.id}-${kind}-${index}`,
+      at,
+      booking,
+      item,
+      connectsFrom: landings[index] ?? null,
+      rank: instantOf(at),
+    });
+    if (item.mode === 'hotel') return [event('hotel_in', item.start), event('hotel_out', item.end)];
+    if (item.mode === 'package') return event('excursion', booking.pickup?.at ?? item.start);
+    return event(item.mode, item.start);
+  });
+}
+
+const headsFor = ({ from, to }: ItineraryItem, place: Point) =>
+  to !== null && distanceKm(to, place) < distanceKm(from, place);
+
+/** A room is ready from 14:00, but nobody checks in before they land or out after they leave. */
+function rankAmong(journeys: readonly ItineraryItem[], { kind, at, item, rank }: TripEvent) {
+  if (kind === 'hotel_in') {
+    const inbound = journeys.filter(
+      (each) =>
+        [each.start, each.end].map(dateOf).includes(dateOf(at)) && headsFor(each, item.from),
+    );
+    return Math.max(rank, ...inbound.map(({ start }) => instantOf(start) + 1));
+  }
+  if (kind === 'hotel_out') {
+    const onward = journeys.filter(
+      (each) => dateOf(each.start) === dateOf(at) && !headsFor(each, item.from),
+    );
+    return Math.min(rank, ...onward.map(({ start }) => instantOf(start) - 1));
+  }
+  return rank;
+}
+
+/** What happens in the confirmed bookings among these, in the order that it is lived. */
+export function eventsOf(bookings: readonly Booking[]): TripEvent[] {
+  const events = bookings.filter(isLive).flatMap(eventsOfBooking);
+  const journeys = events.map(({ item }) => item).filter(({ to }) => to);
+  return events
+    .map((event) => ({ ...event, rank: rankAmong(journeys, event) }))
+    .sort((a, b) => a.rank - b.rank);
+}
