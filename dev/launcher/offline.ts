@@ -1,0 +1,6 @@
+// Imported first by whatever starts a local stack: without these, firebase-admin probes for a cloud
+// metadata server, and Expo and the Firebase CLI call their makers.
+process.env.METADATA_SERVER_DETECTION = 'none';
+process.env.EXPO_OFFLINE = '1';
+process.env.EXPO_NO_TELEMETRY = '1';
+process.env.NO_UPDATE_NOTIFIER = '1';

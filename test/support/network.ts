@@ -1,0 +1,27 @@
+import type { BrowserContext } from '@playwright/test';
+
+import { currentStack } from '@/dev/launcher/stack';
+
+/** The ways a phone loses its connection. The app itself still loads, as an installed one would. */
+export function networkOf(context: BrowserContext) {
+  const { ports } = currentStack();
+  const isApp = (url: URL) => Number(url.port) === ports.app;
+  const isBackend = (url: URL) =>
+    [ports.auth, ports.firestore, ports.functions].includes(Number(url.port));
+
+  return {
+    /** No signal, and the phone knows it. */
+    async goOffline() {
+      await context.route(isApp, async (route) => route.fulfill({ response: await route.fetch() }));
+      await context.setOffline(true);
+    },
+    /** The phone believes it is online, but each new request fails. */
+    refuseRequests: () => context.route(isBackend, (route) => route.abort()),
+    /** The phone believes it is online, but no new request is answered. */
+    hang: () => context.route(isBackend, () => {}),
+    async restore() {
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.setOffline(false);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import '@/dev/launcher/offline';
+
+import { deleteApp, getApps } from 'firebase-admin/app';
+
+afterAll(() => Promise.all(getApps().map(deleteApp)));
