@@ -10,7 +10,10 @@ export async function serve(app: Hono, port: number, host: string) {
       const body = await buffer(incoming);
       const response = await app.request(`http://${incoming.headers.host}${incoming.url}`, {
         method: incoming.method,
-        headers: Object.entries(incoming.headers).map(([name, value]) => [name, String(value)]),
+        headers: Object.entries(incoming.headers).map(([name, value]): [string, string] => [
+          name,
+          String(value),
+        ]),
         body: body.length > 0 ? new Uint8Array(body) : undefined,
       });
       outgoing.writeHead(response.status, Object.fromEntries(response.headers));

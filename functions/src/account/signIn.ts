@@ -4,6 +4,7 @@ import { COLLECTIONS } from '@/domain/collections';
 import { isRefusal, Refusal } from '@/domain/refusal';
 import { MINUTE, type Instant } from '@/domain/time';
 
+import { logFailure } from '../log';
 import type { Handler, Server } from '../server';
 import { accountFor } from './signInAccount';
 import { countSend, RESEND_AFTER } from './signInLimits';
@@ -34,7 +35,7 @@ export const sendCode: Handler<'account', 'sendCode'> = async (server, { phone }
   } catch (error) {
     await uncountSend();
     if (isRefusal(error)) throw error;
-    // The sender's error is dropped, since it may quote the message and so the code.
+    logFailure('A sign-in code was not sent', error);
     throw new Refusal('busy', 'We could not send a code to that number. Check it and try again.');
   }
 

@@ -1,1 +1,3 @@
-export const signInActions = {};
+import { sendCode, verifyCode } from './signIn';
+
+export const signInActions = { sendCode, verifyCode };
