@@ -36,7 +36,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
-  setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
+  setupFilesAfterEnv: ['./test/screens/support/setup.ts'].filter(require('node:fs').existsSync),
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [allBut([...ESM_ONLY, ...FOR_METRO]), '/@react-native/babel-preset/'],
 });
