@@ -1,0 +1,25 @@
+import { sortedBy } from '../lists';
+import { instantOf } from '../time';
+import type { BusResult, BusType } from './offer';
+
+export const BUS_SORTS = ['earliest', 'cheapest', 'bestRated'] as const;
+export type BusSort = (typeof BUS_SORTS)[number];
+
+const CLIMATES: BusType[] = ['ac', 'nonAc'];
+
+/** A bus must be of every chosen type. No bus is both AC and non-AC, so choosing both means either. */
+export function filterBuses(results: readonly BusResult[], types: readonly BusType[]): BusResult[] {
+  const anyClimate = CLIMATES.every((climate) => types.includes(climate));
+  const needed = anyClimate ? types.filter((type) => !CLIMATES.includes(type)) : types;
+  return results.filter(({ trip }) => needed.every((type) => trip.types.includes(type)));
+}
+
+const MEASURES: Record<BusSort, (result: BusResult) => number> = {
+  earliest: ({ trip }) => instantOf(trip.from.at),
+  cheapest: ({ price }) => price.totalPaise,
+  bestRated: ({ trip }) => -trip.rating,
+};
+
+export function sortBuses(results: readonly BusResult[], sort: BusSort): BusResult[] {
+  return sortedBy(results, MEASURES[sort], MEASURES.cheapest, MEASURES.earliest);
+}

@@ -1,0 +1,43 @@
+import type { Priced } from '../booking/offer';
+import { sortedBy } from '../lists';
+import { distanceKm, type Point } from '../places/distance';
+import type { HotelOffer, HotelResults, NamedPoint } from './offer';
+
+export type HotelResult = Priced<HotelOffer>;
+
+export const HOTEL_SORTS = ['cheapest', 'closest', 'bestReview', 'mostPopular'] as const;
+export type HotelSort = (typeof HOTEL_SORTS)[number];
+
+// Takes in a big city's suburbs and its airport.
+const IN_TOWN_KM = 40;
+
+/** Where distances are measured from. */
+export type Origin =
+  | { kind: 'landmark' | 'centre'; point: NamedPoint }
+  | { kind: 'phone'; point: Point };
+
+/** The searched landmark; else the phone, if it is in that city; else the city centre. */
+export function originOf(
+  { landmark, cityCentre }: Omit<HotelResults, 'offers'>,
+  phone: Point | null,
+): Origin | null {
+  if (landmark) return { kind: 'landmark', point: landmark };
+  if (!cityCentre) return null;
+  return phone && distanceKm(phone, cityCentre) <= IN_TOWN_KM
+    ? { kind: 'phone', point: phone }
+    : { kind: 'centre', point: cityCentre };
+}
+
+export function sortHotels(
+  results: readonly HotelResult[],
+  sort: HotelSort,
+  from: Point,
+): HotelResult[] {
+  const measures: Record<HotelSort, ((result: HotelResult) => number)[]> = {
+    cheapest: [],
+    closest: [({ offer }) => distanceKm(from, offer.hotel)],
+    bestReview: [({ offer }) => -offer.hotel.rating, ({ offer }) => -offer.hotel.reviewCount],
+    mostPopular: [({ offer }) => -offer.hotel.popularity],
+  };
+  return sortedBy(results, ...measures[sort], ({ price }) => price.totalPaise);
+}
