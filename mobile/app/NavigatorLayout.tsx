@@ -1,0 +1,27 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { QuestionDialog } from '@/mobile/components/QuestionDialog';
+import { usePhone } from '@/mobile/hooks/usePhone';
+import { useTripUpkeep } from '@/mobile/hooks/trips/useTripUpkeep';
+
+/** Lifts every screen, sheet and dialog above the keyboard, so that none has to by itself. */
+export function NavigatorLayout({ children }: { children: ReactNode }) {
+  const { reminders } = usePhone();
+  const linkTo = useLinkTo();
+
+  useTripUpkeep();
+  useEffect(() => reminders.onOpen(linkTo), [reminders, linkTo]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
+        <Portal.Host>{children}</Portal.Host>
+        <QuestionDialog />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,3 @@
+export type HolidaysParams = undefined;
+
+export const excursionsRoutes = {};

@@ -1,0 +1,1 @@
+export const excursions = {} as const;

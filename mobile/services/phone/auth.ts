@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { FirebaseApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
+
+// Firebase ships this function in its React Native build, but leaves it out of its types.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
+}
+
+export const startPhoneAuth = (app: FirebaseApp) =>
+  initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });

@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+import type { ResultOf } from '@/domain/contract';
+import { useAccountStore } from './account';
+
+export type SentCode = ResultOf<'account', 'sendCode'>;
+
+type SignInState = { sent: SentCode | null; asker: ((signedIn: boolean) => void) | null };
+
+export const useSignInStore = create<SignInState>(() => ({ sent: null, asker: null }));
+
+export const setSentCode = (sent: SentCode | null) => useSignInStore.setState({ sent });
+
+/** Resolves when sign-in closes. Only the latest asker goes on, so a double tap acts once. */
+export function awaitSignIn() {
+  useSignInStore.getState().asker?.(false);
+  return new Promise<boolean>((asker) => useSignInStore.setState({ asker }));
+}
+
+export function endSignIn() {
+  useSignInStore.getState().asker?.(useAccountStore.getState().account !== null);
+  useSignInStore.setState({ sent: null, asker: null });
+}
