@@ -2,8 +2,7 @@ import { sortedBy } from '../lists';
 import { instantOf } from '../time';
 import type { BusResult, BusType } from './offer';
 
-export const BUS_SORTS = ['earliest', 'cheapest', 'bestRated'] as const;
-export type BusSort = (typeof BUS_SORTS)[number];
+export type BusSort = 'earliest' | 'cheapest' | 'bestRated';
 
 const CLIMATES: BusType[] = ['ac', 'nonAc'];
 

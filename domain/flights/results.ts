@@ -7,8 +7,7 @@ import { arrivalOf, departureOf, type FlightOffer } from './offer';
 
 export type FlightResult = Priced<FlightOffer>;
 
-export const FLIGHT_SORTS = ['cheapest', 'fastest', 'earliest'] as const;
-export type FlightSort = (typeof FLIGHT_SORTS)[number];
+export type FlightSort = 'cheapest' | 'fastest' | 'earliest';
 
 /** When each part of the day ends, on the departure airport's clock. */
 const DAY_PART_ENDS = { early: '06:00', morning: '12:00', afternoon: '18:00', evening: '24:00' };
@@ -17,14 +16,14 @@ export const DAY_PARTS = Object.keys(DAY_PART_ENDS) as DayPart[];
 
 /** An empty list leaves that filter off. */
 export interface FlightFilters {
-  maxStops: number | null;
+  maxStops: number;
   airlines: string[];
   dayParts: DayPart[];
   lastMinute: boolean;
 }
 
 export const NO_FLIGHT_FILTERS: FlightFilters = {
-  maxStops: null,
+  maxStops: Infinity,
   airlines: [],
   dayParts: [],
   lastMinute: false,
@@ -43,8 +42,7 @@ export function filterFlights(
 ): FlightResult[] {
   return results.filter(
     (result) =>
-      (maxStops === null ||
-        result.offer.journeys.every(({ segments }) => segments.length - 1 <= maxStops)) &&
+      result.offer.journeys.every(({ segments }) => segments.length - 1 <= maxStops) &&
       (!airlines.length || segmentsOf(result).some(({ airline }) => airlines.includes(airline))) &&
       (!dayParts.length || dayParts.some((part) => part === dayPartOf(takeOff(result)))) &&
       (!lastMinute || isLastMinute(takeOff(result), now)),

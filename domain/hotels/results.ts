@@ -5,16 +5,14 @@ import type { HotelOffer, HotelResults, NamedPoint } from './offer';
 
 export type HotelResult = Priced<HotelOffer>;
 
-export const HOTEL_SORTS = ['cheapest', 'closest', 'bestReview', 'mostPopular'] as const;
-export type HotelSort = (typeof HOTEL_SORTS)[number];
+export type HotelSort = 'cheapest' | 'closest' | 'bestReview' | 'mostPopular';
 
 // Takes in a big city's suburbs and its airport.
 const IN_TOWN_KM = 40;
 
 /** Where distances are measured from. */
 export type Origin =
-  | { kind: 'landmark' | 'centre'; point: NamedPoint }
-  | { kind: 'phone'; point: Point };
+  { kind: 'landmark' | 'centre'; point: NamedPoint } | { kind: 'phone'; point: Point };
 
 /** The searched landmark; else the phone, if it is in that city; else the city centre. */
 export function originOf(

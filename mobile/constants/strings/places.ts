@@ -1,1 +1,31 @@
-export const places = {} as const;
+export const places = {
+  hints: {
+    any: 'City, airport or landmark',
+    flights: 'City or airport',
+    hotels: 'City, landmark or hotel name',
+    buses: 'City or town',
+    holidays: 'City or region',
+  },
+  recent: 'Recent',
+  popular: 'Popular',
+  noMatch: (typed: string) => `No place called “${typed}”`,
+  noMatchHint: 'Check the spelling, or try the nearest city.',
+  search: {
+    from: 'From',
+    to: 'To',
+    route: (from: string, to: string) => `${from} to ${to}`,
+    rated: (score: string) => `Rated ${score} out of 5`,
+    reverse: 'Reverse the route',
+    change: 'Change search',
+    dates: 'Travel date',
+    sortBy: 'Sort by',
+    tryOtherDates: 'Try changing your dates.',
+    changeDates: 'Change dates',
+    filteredOut: 'Nothing matches these filters',
+    filteredOutHint: 'Remove a filter, or try changing your dates.',
+    clearFilters: 'Clear filters',
+    incomplete: 'This search is incomplete',
+    incompleteHint: 'Choose where and when, and search again.',
+    newSearch: 'New search',
+  },
+} as const;

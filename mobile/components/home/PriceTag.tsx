@@ -1,0 +1,49 @@
+import { formatRupees } from '@/domain/money';
+import { realDiscountPct, type Price } from '@/domain/pricing';
+import { space } from '@/mobile/constants/scales';
+import { strings } from '@/mobile/constants/strings';
+import { Column, Row } from '../Layout';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import type { ReactNode } from 'react';
+
+const words = strings.home.price;
+
+type Props = {
+  price: Price;
+  /** What the total covers, under it. */
+  note?: string;
+  /** More tags, drawn beside the deal's. */
+  children?: ReactNode;
+};
+
+/** The last line of a card: what is saved on the left, and the total with taxes on the right. */
+export function PriceTag({ price, note = words.withTaxes, children }: Props) {
+  const { deal, discountPaise, totalPaise } = price;
+  const pct = realDiscountPct(price);
+  const before = formatRupees(totalPaise + discountPaise);
+  return (
+    <Row align="flex-end">
+      <Row wrap grow gap={space.xs}>
+        {pct > 0 && <Tag tone="gold" label={words.off(pct)} />}
+        {deal?.earlyBirdDays ? (
+          <Tag tone="gold" label={deal.mode === 'hotel' ? words.earlyBooking : words.earlyBird} />
+        ) : null}
+        {children}
+      </Row>
+      <Column gap={0} align="flex-end">
+        {discountPaise > 0 && (
+          <Text variant="figureSmall" tone="quiet" struck>
+            {before}
+          </Text>
+        )}
+        <Text variant="figureLarge" testID="price" maxFontSizeMultiplier={1.3}>
+          {formatRupees(totalPaise)}
+        </Text>
+        <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.3}>
+          {note}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
