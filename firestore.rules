@@ -67,7 +67,7 @@ service cloud.firestore {
     }
 
     match /packages/{id} {
-      allow read: if before().published == true;
+      allow get: if resource == null || before().published == true;
     }
 
     match /packageCards/{id} {

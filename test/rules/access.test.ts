@@ -22,6 +22,7 @@ test.each(PUBLIC)('anyone reads %s', async (name) => {
 test('anyone reads a published package, and nobody a withdrawn one', async () => {
   await store('packages/withdrawn', { published: false });
   expect(await whoCan((db) => db.doc('packages/one').get())).toEqual(EVERYONE);
+  expect(await whoCan((db) => db.doc('packages/unknown').get())).toEqual(EVERYONE);
   expect(await whoCan((db) => db.doc('packages/withdrawn').get())).toEqual([]);
   expect(await whoCan((db) => db.collection('packages').get())).toEqual([]);
 });

@@ -52,6 +52,7 @@ test.each(
     id: ['kerala'],
     userId: ['other'],
     givenName: ['Mine'],
+    arranged: [true],
     name: ['', text(MAX_TRIP_NAME + 1), null],
     shareEnabled: ['yes', null],
     notes: ['extra'],
