@@ -1,3 +1,5 @@
+import { chromium } from '@playwright/test';
+
 import { CannotStart } from '@/dev/launcher/lifetime';
 import { findOnPath } from '@/dev/launcher/prerequisites';
 import { currentStack } from '@/dev/launcher/stack';
@@ -15,6 +17,8 @@ export function launchOptions() {
     args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
   };
 }
+
+export const launchChromium = () => chromium.launch(launchOptions());
 
 /** A traveler's phone in India, pointed at the current stack's app. */
 export function phoneContext() {
