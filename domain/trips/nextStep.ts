@@ -1,7 +1,7 @@
 import type { Booking } from '../booking/booking';
 import { outlineOf } from '../booking/offer';
 import { payableOrder } from '../booking/state';
-import { HOUR, instantOf, MINUTE, type Instant } from '../time';
+import { DAY, HOUR, instantOf, MINUTE, type Instant } from '../time';
 import { openCheckIns, type CheckIn } from './checkIn';
 import { eventsOf, type TripEvent } from './events';
 
@@ -50,4 +50,9 @@ export function nextStep(bookings: readonly Booking[], now: Instant): NextStep |
   }
   const event = imminent ?? events[0];
   return event ? { kind: 'go', booking: event.booking, event } : null;
+}
+
+/** Whether it needs the traveler within a day. */
+export function isPressing(step: NextStep, now: Instant): boolean {
+  return step.kind !== 'go' || instantOf(step.event.at) - now < DAY;
 }
