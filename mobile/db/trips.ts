@@ -1,0 +1,10 @@
+import { updateDoc, where } from 'firebase/firestore';
+import type { Trip } from '@/domain/trips/trip';
+import { acknowledged, docRef, readDocs } from './firestore';
+
+export type TripChanges = Partial<Pick<Trip, 'name' | 'shareEnabled' | 'shareToken'>>;
+
+export const readTrips = (userId: string) => readDocs<Trip>('trips', where('userId', '==', userId));
+
+export const updateTrip = (id: string, changes: TripChanges) =>
+  acknowledged(() => updateDoc(docRef('trips', id), changes));
