@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Booking } from '@/domain/booking/booking';
-import type { TripChanges } from '@/mobile/db/trips';
+import { updateTrip, type TripChanges } from '@/mobile/db/trips';
 import { onSignOut, useAccountStore } from './account';
 import { EMPTY_CACHE, type TripCache } from './tripCache';
 
@@ -52,8 +52,9 @@ export function lookForBooking(id: string) {
   edit(({ unchecked }) => ({ unchecked: including(unchecked, id) }));
 }
 
-/** Shows a change that the server has acknowledged. */
-export function rememberTripChanges(id: string, changes: TripChanges) {
+/** The change shows only once the server has acknowledged it. */
+export async function changeTrip(id: string, changes: TripChanges) {
+  await updateTrip(id, changes);
   edit(({ trips }) => ({
     trips: trips.map((trip) => (trip.id === id ? { ...trip, ...changes } : trip)),
   }));

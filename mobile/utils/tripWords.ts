@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
-import type { Payment } from '@/domain/booking/booking';
-import type { Offer } from '@/domain/booking/offer';
+import type { Payment, StatusChange } from '@/domain/booking/booking';
+import { outlineOf, type Offer } from '@/domain/booking/offer';
 import { arrivalOf, departureOf } from '@/domain/flights/offer';
 import { describeSpot } from '@/domain/itinerary/plan';
-import { dateOf, DAY, daysBetween, instantOf, MINUTE, todayAt } from '@/domain/time';
+import { clockOf, dateOf, DAY, daysBetween, instantOf, MINUTE, todayAt } from '@/domain/time';
 import type { Instant, LocalTime, PlainDate } from '@/domain/time';
-import { formatDate, formatMinutes } from '@/domain/timeWords';
+import { formatDate, formatDay, formatMinutes } from '@/domain/timeWords';
 import type { TripEvent } from '@/domain/trips/events';
 import { strings } from '@/mobile/constants/strings';
 
@@ -53,6 +53,12 @@ export const dotted = (...parts: (string | null | undefined | false)[]) =>
 export const formatNights = (checkIn: LocalTime, checkOut: LocalTime) =>
   words.offer.nights(daysBetween(dateOf(checkIn), dateOf(checkOut)));
 
+/** "Mon 15 Mar 05:00", or the dates of a stay. */
+export function formatWhen(offer: Offer) {
+  const { start, end } = outlineOf(offer);
+  return offer.mode === 'hotel' ? formatSpan(start, end) : `${formatDay(start)} ${clockOf(start)}`;
+}
+
 /** The line under a booking's title. */
 export function describeOffer(offer: Offer): string {
   switch (offer.mode) {
@@ -89,3 +95,6 @@ export function whereToBe({ kind, item, booking: { pickup } }: TripEvent): strin
 
 export const describePaymentMethod = ({ card, method }: Payment) =>
   card ? words.money.card(card.brand, card.last4) : words.money.methods[method];
+
+export const describeCause = ({ cause, note }: StatusChange) =>
+  [cause && words.history.causes[cause], note].filter(Boolean).join(' ');

@@ -26,11 +26,17 @@ export const bookingDetail = {
     qr: 'Voucher QR code',
     showQr: 'Show this at the start. It works with no signal.',
     void: 'No longer valid',
-    freeUntil: 'Free cancellation',
-    until: (time: string) => `Until ${time}`,
+    party: (lead: string, others: number) => (others ? `${lead} and ${others} more` : lead),
   },
   history: {
-    started: 'Booking started',
+    steps: {
+      pending: 'Booking started',
+      confirmed: 'Booking confirmed',
+      modified: 'Booking changed',
+      cancel_requested: 'Cancellation requested',
+      cancelled: 'Cancellation confirmed',
+      failed: 'Not booked',
+    },
     restored: 'Booking kept',
     causes: {
       expired: 'The time to pay ran out.',
@@ -60,10 +66,10 @@ export const bookingDetail = {
     confirmChange: 'Finish change',
     check: 'Check status',
     dropChange: 'Drop this change',
-    changeDropped: 'Your booking stays as it was',
   },
   checkIn: {
     route: (from: string, to: string) => `${from} to ${to}`,
+    forRoute: (route: string) => `Check-in, ${route}`,
     waiting: (time: string) => `Opens ${time}`,
     open: (time: string) => `Open until ${time}`,
     closed: (time: string) => `Closed ${time}`,
@@ -80,12 +86,10 @@ export const bookingDetail = {
     undo: 'I haven’t checked in yet',
   },
   onTheDay: {
-    meetingPoint: 'Meeting point',
-    pickup: 'Pickup',
-    pickupAt: (time: string) => `Be there by ${time}`,
+    directions: 'Directions',
+    beThere: (time: string) => `Be there by ${time}`,
     pickupLater: 'The operator will give you the time.',
     bring: 'What to bring',
-    map: 'Open in maps',
     call: (name: string) => `Call ${name}`,
   },
   money: {
@@ -97,7 +101,8 @@ export const bookingDetail = {
       refunded: 'Paid',
       failed: 'Declined',
     },
-    fee: 'Kept under the cancellation terms',
+    fee: 'Not refunded',
+    feeDetail: 'Under the cancellation terms',
     refund: { pending: 'On its way', succeeded: 'Refunded' },
     reasons: {
       cancelled: 'For your cancellation',

@@ -16,7 +16,6 @@ export const trips = {
   within: (time: string) => `In ${time}`,
   days: count('day'),
   bookings: count('booking'),
-  travelers: count('traveler'),
   needsConnection: 'Needs a connection',
   copy: (what: string, value: string) => `Copy ${what} ${value}`,
   copied: (what: string) => `${what} copied`,
@@ -51,7 +50,7 @@ export const trips = {
   saved: {
     lastUpdated: (moment: string) => `Last updated ${moment}`,
     refresh: 'Refresh',
-    stale: 'Couldn’t refresh, so this is the copy saved on your phone.',
+    stale: 'Showing what is saved on your phone',
     unsaved: 'Couldn’t save this for offline use. Free up some space on your phone.',
     notHere: {
       title: 'Not on this phone yet',
@@ -137,7 +136,7 @@ export const trips = {
     linkOn: 'Link is on',
     linkOnDetail: 'Anyone who has it can see this trip, always up to date, without the app.',
     link: 'Link',
-    copyLink: 'Copy link',
+    message: (trip = 'My trip', link: string) => `${trip}: follow the plan at ${link}`,
     shareLink: 'Share link',
     shareText: 'Share as text',
     offline: 'Turning a link on or off needs a connection. You can still share the text.',
