@@ -83,6 +83,8 @@ function prefillExcursion(
   };
 }
 
+export const leadNameOf = ([lead = BLANK_ENTRY]: TravelerEntry[]): string => fullName(lead);
+
 /** Review with everything already known filled in. */
 export function prefillReview(offer: Offer, known: Known, now: Instant): ReviewEntry {
   const travelers = prefillTravelers(offer, known, now);
@@ -90,7 +92,7 @@ export function prefillReview(offer: Offer, known: Known, now: Instant): ReviewE
   return {
     travelers,
     contact: {
-      name: contact?.name || fullName(travelers[0] ?? BLANK_ENTRY),
+      name: contact?.name || leadNameOf(travelers),
       email: contact?.email ?? null,
     },
     ...prefillExcursion(offer, known),

@@ -37,3 +37,21 @@ export function progressOf(booking: Booking, now: Instant): Progress {
 export function awaitsAnswer(booking: Booking): boolean {
   return Boolean(openPayment(booking) ?? openOrder(booking)?.paidAt);
 }
+
+/** Over, with no money taken. */
+export function cameToNothing(
+  progress: Progress,
+): progress is Extract<Progress, { stage: 'ended' }> & { refundPaise: 0 } {
+  return progress.stage === 'ended' && progress.refundPaise === 0;
+}
+
+/** The money that moved for the order that now stands. */
+export function settlementOf({ payments, refunds, revision, paidAt }: Booking) {
+  const givenBack = refunds.filter(
+    ({ reason, createdAt }) => reason === 'cheaper_change' && createdAt >= (paidAt ?? Infinity),
+  );
+  return {
+    payment: payments.find((each) => each.revision === revision && each.status === 'succeeded'),
+    refundPaise: sumOf(givenBack, ({ amountPaise }) => amountPaise),
+  };
+}

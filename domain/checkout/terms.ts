@@ -1,4 +1,6 @@
+import type { Booking } from '../booking/booking';
 import type { CancellationPolicy } from '../booking/policy';
+import { changeRefund } from '../booking/state';
 import { shareOf } from '../pricing';
 import { instantOf, type Instant, type LocalTime } from '../time';
 
@@ -17,4 +19,10 @@ export function refundSteps(
   return policy
     .filter(({ until, refundPct }) => refundPct > 0 && now <= instantOf(until))
     .map((tier) => ({ ...tier, refundPaise: shareOf(totalPaise, tier.refundPct) }));
+}
+
+/** The part of a cheaper change's saving that the cancellation terms keep. */
+export function changeFee(booking: Booking): number {
+  const saving = booking.totalPaise - (booking.change ?? booking).totalPaise;
+  return Math.max(0, saving) - changeRefund(booking);
 }

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { Selection } from '@/domain/booking/selection';
-import type { Draft } from '@/domain/checkout/prefill';
 
 import { onSignOut } from './account';
 import { keptUntilSignOut } from './storage';
@@ -16,10 +15,10 @@ export type CheckoutRequest = {
 };
 
 /** One intention to buy. Asking for its hold again, even after a restart, finds the same hold. */
-export type Choice = CheckoutRequest & { requestId: string; code: string | null };
+export type CheckoutChoice = CheckoutRequest & { requestId: string; code: string | null };
 
 type Kept = {
-  choice: Choice | null;
+  choice: CheckoutChoice | null;
   /** The booking whose unpaid order this phone is holding. */
   heldId: string | null;
   /** The booking whose payment was begun here, until its outcome is known. */
@@ -30,8 +29,6 @@ type CheckoutState = Kept & {
   /** The payment that was under way when the app last stopped. */
   interruptedId: string | null;
   carriedCode: string | null;
-  /** Holds birth dates and passports, so it never leaves memory. */
-  draft: Draft | null;
 };
 
 const EMPTY: CheckoutState = {
@@ -40,7 +37,6 @@ const EMPTY: CheckoutState = {
   payingId: null,
   interruptedId: null,
   carriedCode: null,
-  draft: null,
 };
 
 export const useCheckoutStore = create<CheckoutState>()(
@@ -64,7 +60,5 @@ export function choose(request: CheckoutRequest, code = useCheckoutStore.getStat
   void useCheckoutStore.setState({ choice: { ...request, code, requestId: randomUUID() } });
 }
 
-export const keepDraft = (draft: Draft) => void useCheckoutStore.setState({ draft });
-
-export const finishCheckout = () =>
-  void useCheckoutStore.setState({ choice: null, heldId: null, carriedCode: null, draft: null });
+export const forgetChoice = () =>
+  void useCheckoutStore.setState({ choice: null, heldId: null, carriedCode: null });

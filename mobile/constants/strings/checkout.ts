@@ -2,6 +2,7 @@ const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 
 
 export const checkout = {
   titles: { review: 'Review', payment: 'Payment', confirmation: 'Confirmation' },
+  signIn: 'Sign in to see this booking',
   startAgain: 'Start again',
   viewBooking: 'View booking',
   toTrips: 'Go to My trips',
@@ -26,8 +27,7 @@ export const checkout = {
       bus: 'Your seats are held',
       package: 'Your places are held',
     },
-    lapsed: 'Your time ran out',
-    lapsedDetail: 'Start again to check the price and availability. What you typed is kept.',
+    lapsed: 'Start again to check the price and availability. What you typed is kept.',
   },
   contact: {
     title: 'Contact',
@@ -91,7 +91,6 @@ export const checkout = {
     from: 'Booked now',
     to: 'Changing to',
     seats: (seats: string[]) => `${seats.length === 1 ? 'Seat' : 'Seats'} ${seats.join(', ')}`,
-    newTotal: 'New total',
     paid: 'Already paid',
     kept: 'Kept under the cancellation terms',
     toPay: 'To pay',
@@ -102,11 +101,10 @@ export const checkout = {
   },
   payment: {
     pay: 'Pay now',
-    savedCards: 'Saved cards',
+    acceptAndPay: 'Accept and pay',
     methodsTitle: 'Pay with',
     methods: { card: 'Credit or debit card', netbanking: 'Net banking', wallet: 'Wallet' },
     saveCard: 'Save this card for next time',
-    saveCardDetail: 'We keep only its brand, last 4 digits and expiry.',
     secure:
       'You finish on the payment provider’s own page. Padaav never sees your card number or bank password.',
     offline: 'You’re offline. Connect to pay.',
@@ -118,6 +116,7 @@ export const checkout = {
     withBank:
       'Your bank has not answered yet, so please don’t pay again. You can leave this screen. If the money arrives too late for this booking, we refund it in full.',
     confirming: 'Paid. Confirming your booking',
+    confirmingChange: 'Confirming your change',
     confirmingDetail:
       'This usually takes a moment, and you can leave this screen. If it cannot be confirmed, we refund you in full.',
     amount: 'Amount',
@@ -138,8 +137,7 @@ export const checkout = {
     changed: 'Booking changed',
     saved: 'It’s in My trips, and opens without a signal.',
     mailed: (email: string) => `A copy is on its way to ${email}.`,
-    travelers: 'Travelers',
-    paid: 'Paid',
+    paid: (method: string) => `Paid · ${method}`,
     refund: 'Refund on its way',
   },
 } as const;

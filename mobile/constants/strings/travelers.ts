@@ -37,11 +37,11 @@ export const travelers = {
   },
   atReview: {
     numbered: (number: number) => `Traveler ${number}`,
-    ages: (band: string) => `ages ${band}`,
     someoneNew: 'New traveler',
     edit: 'Edit',
     editNamed: (name: string) => `Edit ${name}`,
     noProfiles: 'Add one here, and it fills in by itself next time.',
+    notLoaded: 'Your saved travelers didn’t load',
     saveNew: 'Save this traveler for next time',
     saveChanges: (name: string) => `Update ${name}’s saved details`,
     notSaved: 'We couldn’t save these details for next time. Your booking is not affected.',

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import type { Booking } from '@/domain/booking/booking';
+import { formatRupees } from '@/domain/money';
+import { Button } from '@/mobile/components/Button';
+import { IconRow } from '@/mobile/components/IconRow';
+import { RowGroup } from '@/mobile/components/RowGroup';
+import { TextField } from '@/mobile/components/TextField';
+import { strings } from '@/mobile/constants/strings';
+import { useCoupon } from '@/mobile/hooks/checkout/useCoupon';
+import { describeError } from '@/mobile/services/errors';
+
+const words = strings.checkout.coupon;
+
+type Props = { booking: Booking; carriedCode: string | null };
+
+export function CouponField({ booking, carriedCode }: Props) {
+  const coupon = useCoupon(booking, carriedCode);
+  const [typed, setTyped] = useState('');
+  const button = { variant: 'text', compact: true, loading: coupon.isPending } as const;
+  const apply = () => coupon.apply(typed, { onSuccess: () => setTyped('') });
+
+  const code = booking.deal?.code;
+  if (code) {
+    return (
+      <RowGroup>
+        <IconRow
+          icon="pricetag"
+          tone="gold"
+          title={words.applied(code)}
+          detail={words.saves(formatRupees(booking.discountPaise))}
+          trailing={
+            <Button
+              {...button}
+              label={words.remove}
+              aria-label={words.removeCode(code)}
+              onPress={() => coupon.apply(null)}
+            />
+          }
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <TextField
+      mono
+      icon="pricetag-outline"
+      label={words.label}
+      value={typed}
+      onChangeText={(text) => {
+        setTyped(text);
+        if (coupon.error) coupon.reset();
+      }}
+      onSubmitEditing={apply}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      hint={coupon.carriedNote ?? undefined}
+      error={coupon.error ? describeError(coupon.error) : undefined}
+      trailing={<Button {...button} label={words.apply} onPress={apply} />}
+    />
+  );
+}

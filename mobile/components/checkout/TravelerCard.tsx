@@ -1,0 +1,68 @@
+import type { Offer } from '@/domain/booking/offer';
+import { ageBand, type TravelerSlot } from '@/domain/booking/slots';
+import { fullName } from '@/domain/names';
+import { Button } from '@/mobile/components/Button';
+import { Card } from '@/mobile/components/Card';
+import { Row } from '@/mobile/components/Layout';
+import { Notice } from '@/mobile/components/Notice';
+import { Tag } from '@/mobile/components/Tag';
+import { Text } from '@/mobile/components/Text';
+import { PassportFields, TravelerFields } from '@/mobile/components/travelers/TravelerFields';
+import { strings } from '@/mobile/constants/strings';
+import { useTravelerSlot } from '@/mobile/hooks/checkout/useTravelerSlot';
+import { describeTraveler } from '@/mobile/utils/travelerWords';
+
+import { CheckboxLine } from './CheckboxLine';
+import { SavedTravelerChips } from './SavedTravelerChips';
+
+const words = strings.travelers.atReview;
+
+type Props = { offer: Offer; slot: TravelerSlot; index: number };
+
+export function TravelerCard({ offer, slot, index }: Props) {
+  const traveler = useTravelerSlot(offer, slot, index);
+  const { entry, profile } = traveler;
+  const title = words.numbered(index + 1);
+  const prefix = `travelers.${index}.`;
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Row spread wrap>
+        <Text variant="heading">{title}</Text>
+        <Tag label={[slot.label, ageBand(slot)].filter(Boolean).join(' · ')} />
+      </Row>
+      <SavedTravelerChips
+        profiles={traveler.candidates}
+        chosen={profile}
+        onChoose={traveler.choose}
+      />
+      {traveler.isOpen ? (
+        <>
+          <TravelerFields prefix={prefix} />
+          {traveler.withPassport && <PassportFields prefix={prefix} />}
+        </>
+      ) : (
+        <Row>
+          <Text variant="small" tone="second" grow>
+            {describeTraveler(entry)}
+          </Text>
+          <Button
+            variant="text"
+            compact
+            label={words.edit}
+            aria-label={words.editNamed(fullName(entry))}
+            onPress={traveler.open}
+          />
+        </Row>
+      )}
+      {traveler.isPassportShort && <Notice tone="warning" message={words.passportSoon} />}
+      {!traveler.isAsSaved && (
+        <CheckboxLine
+          label={profile ? words.saveChanges(profile.firstName) : words.saveNew}
+          checked={entry.save}
+          onChange={traveler.setSave}
+        />
+      )}
+    </Card>
+  );
+}

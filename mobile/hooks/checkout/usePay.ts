@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+
+import type { Booking } from '@/domain/booking/booking';
+import { openPayment } from '@/domain/booking/state';
+import type { InputOf, PayResult } from '@/domain/contract';
+import { formatRupees } from '@/domain/money';
+import { isRefusal } from '@/domain/refusal';
+import { strings } from '@/mobile/constants/strings';
+import { usePhone } from '@/mobile/hooks/usePhone';
+import { callServer } from '@/mobile/services/server';
+import { useCheckoutStore } from '@/mobile/store/checkout';
+import { recheckBooking, recordBooking } from '@/mobile/store/checkoutBooking';
+import { askToConfirm } from '@/mobile/store/question';
+
+import { useCheckoutExits } from './useCheckoutExits';
+import { useSingleMutation } from './useSingleMutation';
+
+export type WayToPay = Pick<InputOf<'checkout', 'pay'>, 'method' | 'savedMethodId' | 'saveCard'>;
+
+function acceptsNewPrice(oldPaise: number, newPaise: number) {
+  const words = strings.checkout.price.moved;
+  return askToConfirm({
+    title: newPaise > oldPaise ? words.up : words.down,
+    message: words.question(formatRupees(oldPaise), formatRupees(newPaise)),
+    confirmLabel: words.accept,
+    cancelLabel: words.decline,
+  });
+}
+
+/** Pays for the booking's open order, or confirms a change that costs nothing more. */
+export function usePay(booking: Booking) {
+  const bookingId = booking.id;
+  const navigation = useNavigation();
+  const { paymentBrowser } = usePhone();
+  const { soldOut } = useCheckoutExits();
+
+  async function attempt(way: WayToPay, acceptedTotalPaise: number): Promise<PayResult> {
+    // Noted first, because a saved card can be charged without the answer ever arriving.
+    void useCheckoutStore.setState({ payingId: bookingId });
+    const result = await callServer('checkout', 'pay', {
+      ...way,
+      bookingId,
+      acceptedTotalPaise,
+      requestId: randomUUID(),
+    });
+    recordBooking(result.booking);
+    if (!navigation.isFocused()) return result;
+
+    if (result.outcome === 'needs_action') {
+      await paymentBrowser.open(result.url);
+      await recheckBooking(bookingId);
+    }
+    // For a change, the screen shows the new amount to pay or get back, which matters more.
+    if (result.outcome === 'price_changed' && !booking.change) {
+      const { oldTotalPaise, newTotalPaise } = result;
+      if (await acceptsNewPrice(oldTotalPaise, newTotalPaise)) return attempt(way, newTotalPaise);
+    }
+    return result;
+  }
+
+  const { mutate, data, error, isPending } = useSingleMutation({
+    mutationKey: ['checkout', 'pay', bookingId],
+    mutationFn: (way: WayToPay) => attempt(way, (booking.change ?? booking).totalPaise),
+    onError: (failure) =>
+      isRefusal(failure, 'unavailable') ? soldOut(booking.mode) : recheckBooking(bookingId),
+  });
+
+  return {
+    pay: mutate,
+    isPending,
+    error,
+    /** A new price that the traveler has yet to accept. */
+    priceChange: data?.outcome === 'price_changed' ? data : null,
+    /** The provider could not call the open attempt off, so there is nothing to do but wait. */
+    isWithBank: data?.outcome === 'settled' && openPayment(booking) !== undefined,
+  };
+}
+
+export type Paying = ReturnType<typeof usePay>;

@@ -1,0 +1,38 @@
+import type { Booking } from '@/domain/booking/booking';
+import { openOrder } from '@/domain/booking/state';
+import { callServer } from '@/mobile/services/server';
+
+import { useCheckoutStore, type CheckoutChoice } from './checkout';
+import { recordBooking, refreshAvailability } from './checkoutBooking';
+
+let latest: Promise<unknown> = Promise.resolve();
+
+// A release that overtook the next hold on the way to the server would give that one up too.
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = latest.then(work, work).finally(refreshAvailability);
+  latest = result;
+  return result;
+}
+
+export const takeHold = ({ requestId, selection, code, changeBookingId }: CheckoutChoice) =>
+  inTurn(async (): Promise<Booking> => {
+    const replaces = useCheckoutStore.getState().heldId;
+    const booking = await (changeBookingId
+      ? callServer('bookings', 'startChange', { requestId, selection, bookingId: changeBookingId })
+      : callServer('checkout', 'hold', { requestId, selection, code, replaces }));
+    void useCheckoutStore.setState({ heldId: openOrder(booking) ? booking.id : null });
+    recordBooking(booking);
+    return booking;
+  });
+
+export const giveUpHold = () =>
+  inTurn(async () => {
+    const bookingId = useCheckoutStore.getState().heldId;
+    if (!bookingId) return;
+    try {
+      recordBooking(await callServer('checkout', 'release', { bookingId }));
+      void useCheckoutStore.setState({ heldId: null });
+    } catch {
+      // The next hold replaces it, or it runs out by itself.
+    }
+  });
