@@ -31,8 +31,8 @@ function lettersOf(text: string): number {
 
 const sounds = lazy(() => {
   const byText = new Map<string, Sound>();
-  spellings().forEach(({ joined, entry }) => {
-    if (hasDevanagari(joined)) return;
+  spellings().forEach(({ joined, entry, role }) => {
+    if (role === 'formal' || hasDevanagari(joined)) return;
     const text = soundOf(joined);
     const known = byText.get(text);
     if (known) known.entries.push(entry);

@@ -50,15 +50,17 @@ export function areaWithin({ name, area }: Draft): string {
 /** The better known of two namesakes gets the short id. A second one in a state is left out. */
 export function assignIds(drafts: Draft[]): Draft[] {
   const taken = new Set<string>();
+  const seen = new Set<string>();
   const slug = (text: string) => fold(text).replaceAll(' ', '-');
   return drafts.sort(byFame).filter((draft) => {
     const shortId = (name: string) =>
       slug(draft.country === 'IN' ? name : `${name} ${draft.country}`);
     const short = shortId(draft.name);
     const long = slug(`${short} ${draft.state ?? draft.airports[0]}`);
-    if (taken.has(long)) return false;
+    if (seen.has(long)) return false;
+    seen.add(long);
     draft.id = taken.has(short) ? long : short;
-    for (const id of [short, long, ...draft.aliases.map(shortId)]) taken.add(id);
+    for (const id of [draft.id, ...draft.aliases.map(shortId)]) taken.add(id);
     return true;
   });
 }
