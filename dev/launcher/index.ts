@@ -40,7 +40,9 @@ runCommand(async () => {
   if (phone) console.log(`Anyone on this network can reach the test data at ${stack.address}.\n`);
 
   const reach = phone ? '--lan' : '--localhost';
+  // Expo draws the code that a phone scans only when it is not headless.
+  const forPhone = { REACT_NATIVE_PACKAGER_HOSTNAME: stack.address, EXPO_UNSTABLE_HEADLESS: '0' };
   return runTool('expo', ['start', 'dev', reach, '--port', String(stack.ports.app)], {
-    env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: stack.address, EXPO_NO_METRO_LAZY: '1' },
+    env: { ...process.env, EXPO_NO_METRO_LAZY: '1', ...(phone && forPhone) },
   });
 });

@@ -13,6 +13,8 @@ export function networkOf(context: BrowserContext) {
     /** No signal, and the phone knows it. */
     async goOffline() {
       await context.route(isApp, async (route) => route.fulfill({ response: await route.fetch() }));
+      // Chromium takes a page served that way for a public one, which needs leave to call loopback.
+      await context.grantPermissions(['local-network-access']);
       await context.setOffline(true);
     },
     /** The phone believes it is online, but each new request fails. */
