@@ -1,0 +1,2 @@
+export { backend, TRAVELER } from './backend';
+export { openApp } from './openApp';

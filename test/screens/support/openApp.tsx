@@ -1,0 +1,39 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createApp } from '@/mobile/app/createApp';
+import { setAccount } from '@/mobile/store/account';
+import { backend, TRAVELER } from './backend';
+import { standInPhone } from './phone';
+
+const firebase = {
+  options: {},
+  functions: 'asia-south1',
+  firestore: {},
+  sharePageUrl: 'https://padaav.example/share',
+  startAuth: () => ({}),
+};
+
+/** Mounts the whole app at a link, over these documents and answers to `area.action` calls. */
+export async function openApp(
+  link,
+  { signedIn = false, online = true, docs = {}, calls = {} } = {},
+) {
+  const uid = signedIn ? TRAVELER.id : null;
+  Object.assign(backend, { docs: { users: [TRAVELER], ...docs }, calls, uid, failure: null });
+  setAccount(uid && { id: uid });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(`padaav:/${link}`);
+
+  const phone = standInPhone();
+  const App = createApp({ firebase, phone });
+  const reportOnline = (value) => phone.watchConnectivity.mock.lastCall[0](value);
+  reportOnline(online);
+
+  render(<App />);
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
+
+  return {
+    phone,
+    user: userEvent.setup(),
+    setOnline: (value) => act(async () => reportOnline(value)),
+  };
+}
