@@ -1,13 +1,13 @@
-import countries from './countries.json';
+import { COUNTRIES, countryName } from './places/countries';
+import { fold } from './places/spelling';
 
 export const HOME_COUNTRY = 'IN';
 
-const NAMES: Record<string, string> = countries;
 const OTHER_NAMES: Record<string, string> = {
   AE: 'UAE Emirati',
+  CA: 'Canadian',
   CH: 'Swiss',
   CN: 'Chinese',
-  CA: 'Canadian',
   FR: 'French',
   GB: 'UK Britain British England',
   NL: 'Dutch Holland',
@@ -15,22 +15,13 @@ const OTHER_NAMES: Record<string, string> = {
   US: 'USA American',
 };
 
-export const countryName = (code: string): string => NAMES[code] ?? code;
-
-const folded = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.]/g, '')
-    .trim()
-    .toLowerCase();
-
 /** Codes of the countries that match a name or a nationality ("Nepali"), India first. */
 export function searchCountries(typed: string): string[] {
-  const words = folded(typed);
-  return [...new Set([HOME_COUNTRY, ...Object.keys(NAMES)])].filter((code) => {
-    const name = folded(countryName(code));
+  const words = fold(typed.replace(/\./g, ''));
+  return [...new Set([HOME_COUNTRY, ...COUNTRIES.map(({ code }) => code)])].filter((code) => {
+    const name = fold(countryName(code));
     return (
-      words.startsWith(name) || ` ${name} ${folded(OTHER_NAMES[code] ?? '')}`.includes(` ${words}`)
+      words.startsWith(name) || ` ${name} ${fold(OTHER_NAMES[code] ?? '')}`.includes(` ${words}`)
     );
   });
 }

@@ -37,7 +37,8 @@ export function differsFrom(entry: TravelerEntry, profile: TravelerProfile, with
   );
 }
 
-const isSameText = (a: string, b: string) => a.trim().toLowerCase() === b.trim().toLowerCase();
+const tidy = (name: string) => name.replace(/\s+/g, ' ').trim().toLowerCase();
+const isSameText = (a: string, b: string) => tidy(a) === tidy(b);
 
 type Identity = Pick<TravelerEntry, 'profileId' | 'firstName' | 'lastName' | 'dob'>;
 

@@ -1,10 +1,9 @@
 import { outlineOf, type Offer } from '@/domain/booking/offer';
 import { slotsOf } from '@/domain/booking/slots';
-import { clockOf } from '@/domain/time';
-import { formatDay } from '@/domain/timeWords';
 import { Column } from '@/mobile/components/Layout';
 import { Text } from '@/mobile/components/Text';
 import { strings } from '@/mobile/constants/strings';
+import { dotted, formatWhen } from '@/mobile/utils/tripWords';
 
 const words = strings.checkout;
 
@@ -26,7 +25,7 @@ type Props = { offer: Offer; label?: string; superseded?: boolean };
 
 /** What is being bought, in three lines. */
 export function OrderLine({ offer, label, superseded }: Props) {
-  const { title, start } = outlineOf(offer);
+  const { title } = outlineOf(offer);
   const tone = superseded ? 'second' : 'text';
   return (
     <Column gap={2}>
@@ -38,13 +37,11 @@ export function OrderLine({ offer, label, superseded }: Props) {
       <Text variant={superseded ? 'strong' : 'heading'} tone={tone}>
         {title}
       </Text>
-      <Text
-        variant="figureBody"
-        tone={tone}
-        struck={superseded}
-      >{`${formatDay(start)}, ${clockOf(start)}`}</Text>
+      <Text variant="figureBody" tone={tone} struck={superseded}>
+        {formatWhen(offer)}
+      </Text>
       <Text variant="small" tone="second">
-        {detailOf(offer).join(' · ')}
+        {dotted(...detailOf(offer))}
       </Text>
     </Column>
   );

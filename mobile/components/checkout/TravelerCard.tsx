@@ -11,6 +11,7 @@ import { PassportFields, TravelerFields } from '@/mobile/components/travelers/Tr
 import { strings } from '@/mobile/constants/strings';
 import { useTravelerSlot } from '@/mobile/hooks/checkout/useTravelerSlot';
 import { describeTraveler } from '@/mobile/utils/travelerWords';
+import { dotted } from '@/mobile/utils/tripWords';
 
 import { CheckboxLine } from './CheckboxLine';
 import { SavedTravelerChips } from './SavedTravelerChips';
@@ -29,7 +30,7 @@ export function TravelerCard({ offer, slot, index }: Props) {
     <Card role="group" aria-label={title}>
       <Row spread wrap>
         <Text variant="heading">{title}</Text>
-        <Tag label={[slot.label, ageBand(slot)].filter(Boolean).join(' · ')} />
+        <Tag label={dotted(slot.label, ageBand(slot))} />
       </Row>
       <SavedTravelerChips
         profiles={traveler.candidates}

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { countryName, searchCountries } from '@/domain/nationalities';
+import { searchCountries } from '@/domain/nationalities';
+import { countryName } from '@/domain/places/countries';
 import { ChoiceRow } from '@/mobile/components/ChoiceRow';
 import { Divider } from '@/mobile/components/Divider';
 import { EmptyState } from '@/mobile/components/EmptyState';
