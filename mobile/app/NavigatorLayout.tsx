@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { QuestionDialog } from '@/mobile/components/QuestionDialog';
+import { useResumePayment } from '@/mobile/hooks/checkout/useResumePayment';
 import { usePhone } from '@/mobile/hooks/usePhone';
 import { useTripUpkeep } from '@/mobile/hooks/trips/useTripUpkeep';
 
@@ -12,6 +13,7 @@ export function NavigatorLayout({ children }: { children: ReactNode }) {
   const linkTo = useLinkTo();
 
   useTripUpkeep();
+  useResumePayment();
   useEffect(() => reminders.onOpen(linkTo), [reminders, linkTo]);
 
   return (

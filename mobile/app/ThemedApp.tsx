@@ -16,6 +16,8 @@ import { Navigation } from './navigator';
 
 const linking: ComponentProps<typeof Navigation>['linking'] = {
   prefixes: [createURL('/'), 'padaav://'],
+  // That link only closes the payment browser; the Payment screen beneath it carries on.
+  filter: (url) => !url.includes('payment-return'),
   // Keeps the tabs beneath a linked screen, so that Back has somewhere to go.
   config: { initialRouteName: 'Tabs' },
 };

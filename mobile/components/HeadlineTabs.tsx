@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/mobile/constants/scales';
-import { Row } from './Layout';
+import { themedStyles } from '@/mobile/hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { usePalette } from '@/mobile/hooks/useTheme';
+
+const NARROW_PHONE = 360;
 
 type Props<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -12,34 +13,34 @@ type Props<Value> = {
 };
 
 export function HeadlineTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
-  const { gold } = usePalette();
+  const styles = useStyles();
+  const cramped = useWindowDimensions().width < NARROW_PHONE && options.length > 2;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <Row role="tablist" gap={space.screen}>
-        {options.map((option) => {
-          const active = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={active}
-              onPress={() => onChange(option.value)}
-              style={styles.tab}
-            >
-              <Text variant="title" tone={active ? 'gold' : 'quiet'}>
-                {option.label}
-              </Text>
-              <Row style={[styles.underline, active && { backgroundColor: gold }]} />
-            </Touchable>
-          );
-        })}
-      </Row>
-    </ScrollView>
+    <View role="tablist" style={styles.tabs}>
+      {options.map((option) => {
+        const active = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={active}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <Text variant={cramped ? 'heading' : 'title'} tone={active ? 'gold' : 'quiet'}>
+              {option.label}
+            </Text>
+            <View style={[styles.underline, active && styles.active]} />
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  tab: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 3 },
+const useStyles = themedStyles((palette) => ({
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.screen },
+  tab: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', gap: 3 },
   underline: { width: 22, height: 3, borderRadius: radius.pill },
-});
+  active: { backgroundColor: palette.gold },
+}));

@@ -6,12 +6,14 @@ import {
   initializeFirestore,
   onSnapshot,
   query,
+  setDoc,
   setLogLevel,
   type DocumentSnapshot,
   type Firestore,
   type QueryConstraint,
 } from 'firebase/firestore';
 import { COLLECTIONS, type CollectionName } from '@/domain/collections';
+import { isConnectionError } from '@/mobile/services/errors';
 import { firebase } from '@/mobile/services/firebase';
 import { overNetwork } from '@/mobile/services/network';
 
@@ -74,3 +76,16 @@ export function watchDocs<Doc>(
  * must use the same document id.
  */
 export const acknowledged = (write: () => Promise<void>) => overNetwork(write, TIMEOUT_MS);
+
+/** Writes a document that the rules let be written only once, and resolves to it as stored. */
+export async function createDoc<Doc extends { id: string }>(name: CollectionName, contents: Doc) {
+  try {
+    await acknowledged(() => setDoc(docRef(name, contents.id), contents));
+    return contents;
+  } catch (error) {
+    // A refusal may mean that an earlier try, which seemed to time out, did arrive.
+    const arrived = !isConnectionError(error) && (await readDoc<Doc>(name, contents.id));
+    if (!arrived) throw error;
+    return arrived;
+  }
+}

@@ -44,7 +44,7 @@ export function CalendarDay({ date }: { date?: DateData }) {
       </Text>
       {dayInfo && (
         <Text
-          variant="figureSmall"
+          variant="small"
           tone={chosen ? 'onAction' : (info?.tone ?? 'second')}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -69,5 +69,5 @@ const useStyles = themedStyles((palette) => ({
   between: { ...tinted(palette.action), borderRadius: 0 },
   chosen: { backgroundColor: palette.action },
   disabled: { opacity: 0.4 },
-  caption: { fontSize: 11, lineHeight: 14, minHeight: 14, letterSpacing: -0.5 },
+  caption: { fontSize: 11, lineHeight: 14, minHeight: 14, letterSpacing: -0.3 },
 }));

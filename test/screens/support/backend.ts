@@ -8,6 +8,19 @@ export const TRAVELER = {
   createdAt: Date.UTC(2026, 0, 15),
 };
 
+export class Timestamp {
+  constructor(seconds, nanoseconds) {
+    Object.assign(this, { seconds, nanoseconds });
+  }
+  valueOf() {
+    return this.seconds;
+  }
+}
+
+let writes = 0;
+const stamped = (collection, doc) =>
+  collection === 'bookings' ? { ...doc, updatedAt: new Timestamp(++writes, 0) } : doc;
+
 /** What Firebase would hold. The real thing is exercised by the rules, server and journey tests. */
 export const backend = {
   docs: {},
@@ -20,10 +33,8 @@ export const backend = {
   all: (collection) => backend.docs[collection] ?? [],
   find: (collection, id) => backend.all(collection).find((doc) => doc.id === id),
   put(collection, doc) {
-    backend.replace(collection, [
-      ...backend.all(collection).filter(({ id }) => id !== doc.id),
-      doc,
-    ]);
+    const others = backend.all(collection).filter(({ id }) => !id || id !== doc.id);
+    backend.replace(collection, [...others, stamped(collection, doc)]);
   },
   replace(collection, docs) {
     backend.docs[collection] = docs;

@@ -19,7 +19,10 @@ export async function openApp(
   { signedIn = false, online = true, docs = {}, calls = {} } = {},
 ) {
   const uid = signedIn ? TRAVELER.id : null;
-  Object.assign(backend, { docs: { users: [TRAVELER], ...docs }, calls, uid, failure: null });
+  Object.assign(backend, { docs: {}, calls, uid, failure: null });
+  for (const [collection, all] of Object.entries({ users: [TRAVELER], ...docs })) {
+    all.forEach((doc) => backend.put(collection, doc));
+  }
   setAccount(uid && { id: uid });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`padaav:/${link}`);
 
