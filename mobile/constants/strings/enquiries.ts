@@ -1,1 +1,26 @@
-export const enquiries = {} as const;
+export const enquiries = {
+  title: 'Enquire',
+  custom: 'Plan a custom itinerary',
+  customDetail: 'Tell us what you have in mind and a travel expert calls you back.',
+  ask: 'Ask an expert',
+  callBack: 'A travel expert calls you back',
+  choose: 'Choose',
+  flexible: 'Flexible',
+  destination: 'Destination',
+  destinationExample: 'Kashmir, Vietnam, somewhere cool',
+  startDate: 'Start date',
+  endDate: 'End date',
+  travelers: 'Travelers',
+  budget: 'Budget',
+  budgetExample: '50k or 1.5 lakh',
+  budgetHint: 'For the whole party, in rupees',
+  budgetEcho: (amount: string) => `${amount} for the whole party`,
+  phone: 'Phone to call',
+  phoneExample: '98765 43210',
+  notes: 'Notes',
+  notesExample: 'Who is going, what you enjoy, the best time to call',
+  send: 'Send enquiry',
+  sent: 'An expert will call you',
+  sentDetail: (phone: string) =>
+    `We have your enquiry and will ring ${phone}. There is nothing to pay until you accept a quote.`,
+} as const;
