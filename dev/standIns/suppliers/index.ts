@@ -1,11 +1,20 @@
-import { notConnected } from '@/functions/src/adapters/notConnected';
 import type { Clock } from '@/functions/src/server';
 
-export const emptySupplierState = () => ({});
-export type SupplierState = ReturnType<typeof emptySupplierState>;
+import { createBusSupplier } from './buses/supplier';
+import { createControls } from './controls';
+import { createFlightSupplier } from './flights/supplier';
+import { createHotelSupplier } from './hotels/supplier';
+import { emptySupplierState, type SupplierState } from './state';
 
-/** `controls` is one flat object of methods that take and give JSON: journeys call it remotely. */
-export function createSupplierStandIns(_state: SupplierState, _clock: Clock) {
-  const { flights, hotels, buses } = notConnected;
-  return { flights, hotels, buses, controls: {} };
+export { emptySupplierState, type SupplierState } from './state';
+
+/** Offers are worked out from their ids, so the state holds only what was sold or made to fail. */
+export function createSupplierStandIns(state: SupplierState, clock: Clock) {
+  Object.assign(state, { ...emptySupplierState(), ...state });
+  return {
+    flights: createFlightSupplier(state, clock),
+    hotels: createHotelSupplier(state, clock),
+    buses: createBusSupplier(state, clock),
+    controls: createControls(state),
+  };
 }
