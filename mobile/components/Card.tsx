@@ -5,7 +5,10 @@ import { radius, space } from '@/mobile/constants/scales';
 import { themedStyles, usePalette } from '@/mobile/hooks/useTheme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> & {
+type Props = Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'accessibilityHint' | 'testID'
+> & {
   onPress?: () => void;
   tone?: Accent;
   /** No padding or gap, for a picture that runs to the edges. */

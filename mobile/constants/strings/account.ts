@@ -13,4 +13,88 @@ export const account = {
     resend: 'Resend code',
     resendIn: (seconds: number) => `Resend in ${seconds} s`,
   },
+  profile: {
+    guestTitle: 'Your trips, all in one place',
+    guestMessage:
+      'Sign in with your phone to book, and to keep every voucher at hand without a signal.',
+    addName: 'Add your name',
+    unknown: 'Your account',
+    edit: 'Edit name and e-mail',
+    account: 'Account',
+    travelers: 'Traveler profiles',
+    travelersDetail: 'Names and passports, ready at checkout',
+    cards: 'Saved payment methods',
+    cardsDetail: 'Cards you asked us to remember',
+    notificationsDetail: 'Your inbox, and how we reach you',
+    help: 'Help',
+    supportDetail: 'Changes, refunds and questions, day or night',
+    report: 'Report an issue',
+  },
+  theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your trips, vouchers and reminders will be removed from this phone until you sign in again.',
+  },
+  gone: 'This account has been deleted. Sign out to start again.',
+  signInFirst: 'Sign in to see this',
+  details: {
+    title: 'Your details',
+    name: 'Name',
+    email: 'E-mail',
+    emailHint: 'For confirmations, calendar invites and refund updates.',
+    phoneNote: 'You sign in with this number',
+    saved: 'Details saved',
+  },
+  notifications: {
+    title: 'Notifications',
+    inbox: 'Inbox',
+    preferences: 'Preferences',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage: 'Confirmations, refunds and replies from support will appear here.',
+    channels: {
+      mail: { title: 'E-mail', detail: 'Confirmations, changes and refunds' },
+      sms: { title: 'Text messages', detail: 'Updates about your bookings' },
+      reminders: {
+        title: 'Reminders',
+        detail: 'On this phone, for check-in and before an excursion',
+      },
+    },
+    alwaysInInbox: 'Whatever you choose, every update is kept in your inbox.',
+    noEmail: 'We have no e-mail address for you yet.',
+    addEmail: 'Add e-mail',
+  },
+  credits: {
+    title: 'Data credits',
+    intro: 'Padaav’s place search is built on open data. Our thanks to those who keep it.',
+    licence: 'Licence',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'This can’t be undone',
+    message: 'Deleting your account takes effect at once.',
+    openBookings: (count: number) =>
+      count === 1 ? 'You have 1 open booking' : `You have ${count} open bookings`,
+    openBookingsMessage:
+      'Deleting does not cancel or refund a booking, and you will lose its ticket or voucher here. Save or cancel each one first.',
+    refunds: (amount: string) => `${amount} is still being refunded`,
+    refundsMessage: 'It will still go back to how you paid, but you can’t follow it here any more.',
+    erased: {
+      title: 'Your personal data is erased',
+      detail: 'Your details, travelers, passports, saved cards, trips, enquiries and tickets.',
+    },
+    links: {
+      title: 'Shared links stop working',
+      detail: 'Anyone who opens one sees that it is disabled.',
+    },
+    kept: {
+      title: 'Payment records stay',
+      detail: 'We keep what was paid and refunded, without your name.',
+    },
+    confirmTitle: 'Delete your account for good?',
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    done: 'Your account has been deleted',
+  },
 } as const;

@@ -1,1 +1,35 @@
-export const support = {} as const;
+export const support = {
+  title: 'Support',
+  newTicket: 'New ticket',
+  emptyTitle: 'How can we help?',
+  emptyMessage:
+    'Ask about a change, a cancellation or a payment at any hour. Our reply appears here.',
+  guestMessage: 'Sign in to write to us and to read our replies.',
+  categories: {
+    cancel: 'Cancel a booking',
+    modify: 'Change a booking',
+    payment: 'Payment or refund',
+    app_issue: 'Problem with the app',
+    other: 'Something else',
+  },
+  prompts: {
+    cancel: 'Tell us who is no longer traveling, or if it is everyone.',
+    modify: 'Tell us the dates, times or rooms you would like instead.',
+    payment: 'Tell us the amount and when you paid.',
+    app_issue: 'What were you doing, and what went wrong?',
+    other: 'How can we help?',
+  },
+  statuses: { open: 'Open', in_progress: 'In progress', resolved: 'Resolved' },
+  reply: 'Padaav support',
+  awaitingReply: 'We’ll let you know as soon as an agent replies.',
+  form: {
+    category: 'What is it about?',
+    booking: 'Booking',
+    noBooking: 'Not about a booking',
+    linkedBooking: 'The booking you opened',
+    message: 'Message',
+    messageHint: 'Never send a card number, PIN or sign-in code.',
+    send: 'Send',
+    sent: 'Ticket sent',
+  },
+} as const;
