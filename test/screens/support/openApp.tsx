@@ -16,7 +16,7 @@ const firebase = {
 /** Mounts the whole app at a link, over these documents and answers to `area.action` calls. */
 export async function openApp(
   link,
-  { signedIn = false, online = true, docs = {}, calls = {} } = {},
+  { signedIn = false, online = true, docs = {}, calls = {}, tappedReminder = '' } = {},
 ) {
   const uid = signedIn ? TRAVELER.id : null;
   Object.assign(backend, { docs: {}, calls, uid, failure: null });
@@ -26,7 +26,7 @@ export async function openApp(
   setAccount(uid && { id: uid });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`padaav:/${link}`);
 
-  const phone = standInPhone();
+  const phone = standInPhone(tappedReminder);
   const App = createApp({ firebase, phone });
   const reportOnline = (value) => phone.watchConnectivity.mock.lastCall[0](value);
   reportOnline(online);

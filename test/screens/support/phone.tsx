@@ -23,7 +23,7 @@ function DatePicker({ onClose }) {
 
 const resolving = (value?) => jest.fn().mockResolvedValue(value);
 
-export const standInPhone = () => ({
+export const standInPhone = (tappedReminder) => ({
   Map,
   DatePicker,
   shareText: resolving(),
@@ -32,7 +32,13 @@ export const standInPhone = () => ({
   print: resolving(),
   openLink: resolving(),
   paymentBrowser: { open: resolving(), dismiss: jest.fn() },
-  reminders: { replaceAll: resolving(true), onOpen: jest.fn(() => () => {}) },
+  reminders: {
+    replaceAll: resolving(true),
+    onOpen: jest.fn((open) => {
+      if (tappedReminder) open(tappedReminder);
+      return () => {};
+    }),
+  },
   watchConnectivity: jest.fn(() => () => {}),
   locate: resolving(null),
 });
