@@ -1,8 +1,11 @@
 import { sortedBy } from '../lists';
+import type { Place } from '../places/place';
 import { instantOf } from '../time';
 import type { BusResult, BusType } from './offer';
 
 export type BusSort = 'earliest' | 'cheapest' | 'bestRated';
+
+export const hasBuses = ({ country }: Place) => country === 'IN';
 
 const CLIMATES: BusType[] = ['ac', 'nonAc'];
 

@@ -1,4 +1,6 @@
+import { hasBuses } from '../buses/results';
 import { sortedBy } from '../lists';
+import type { Place } from '../places/place';
 import { DAY, plusDays, todayInIndia, type Instant, type PlainDate } from '../time';
 import { isRunning } from './rules';
 import type { Deal } from './schema';
@@ -23,4 +25,13 @@ export function dateThatEarns(
   if (!earlyBirdDays && !lastMinute) return null;
   // Counted from tomorrow, which it already is east of India late in the evening.
   return plusDays(todayInIndia(now), 1 + (earlyBirdDays ?? 0));
+}
+
+/** The deals that a trip to this town or region can use, each opening its search there. */
+export function dealsFor(place: Place, deals: readonly Deal[]): Deal[] {
+  const usable = deals
+    .filter(({ onlyIn }) => !onlyIn || onlyIn.id === place.id || onlyIn.id === place.regionId)
+    .filter(({ mode }) => mode !== 'bus' || hasBuses(place))
+    .map((deal) => ({ ...deal, opensFrom: null, opensTo: deal.onlyIn ?? place }));
+  return sortedBy(usable, ({ onlyIn }) => (onlyIn ? 0 : 1));
 }

@@ -1,7 +1,6 @@
 export const home = {
   headline: 'Where to next?',
-  searchBar: 'City, airport or landmark',
-  searchLabel: 'Search a destination',
+  searchBar: 'Search a city or landmark',
   modes: { flight: 'Flights', hotel: 'Hotels', bus: 'Buses', package: 'Holidays' },
   popular: 'Popular right now',
   price: {

@@ -1,0 +1,37 @@
+import { freeUntil } from '@/domain/booking/policy';
+import type { HotelResult, Origin } from '@/domain/hotels/results';
+import { distanceKm } from '@/domain/places/distance';
+import { dateOf, daysBetween, type Instant } from '@/domain/time';
+import { strings } from '@/mobile/constants/strings';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { PriceTag } from '../home/PriceTag';
+import { Tag } from '../Tag';
+import { HotelHeading } from './HotelHeading';
+
+const words = strings.hotels;
+
+const nameOf = (origin: Origin) =>
+  origin.kind === 'landmark'
+    ? origin.point.name
+    : origin.kind === 'phone'
+      ? words.you
+      : words.centre;
+
+type Props = { result: HotelResult; origin: Origin | null; now: Instant; onPress: () => void };
+
+export function HotelCard({ result: { offer, price }, origin, now, onPress }: Props) {
+  const { hotel, checkIn, checkOut, policy } = offer;
+  const whereabouts = origin
+    ? words.distance(distanceKm(origin.point, hotel), nameOf(origin))
+    : hotel.city;
+  return (
+    <Card testID="hotel" onPress={onPress}>
+      <HotelHeading hotel={hotel} whereabouts={whereabouts} />
+      <Divider />
+      <PriceTag price={price} note={words.totalFor(daysBetween(dateOf(checkIn), dateOf(checkOut)))}>
+        {freeUntil(policy, now) ? <Tag tone="good" label={words.freeCancellation} /> : null}
+      </PriceTag>
+    </Card>
+  );
+}

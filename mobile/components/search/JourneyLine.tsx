@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { clockOf, type LocalTime } from '@/domain/time';
+import { formatDayShift, formatElapsed } from '@/domain/timeWords';
+import { radius, space } from '@/mobile/constants/scales';
+import { themedStyles } from '@/mobile/hooks/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+type End = { at: LocalTime; name: string };
+type Props = { from: End; to: End; icon: IconName; note?: string };
+
+/** Departure and arrival on their own clocks, with the time it takes between them. */
+export function JourneyLine({ from, to, icon, note }: Props) {
+  const styles = useStyles();
+  const dayShift = formatDayShift(from.at, to.at);
+  return (
+    <Column gap={0}>
+      <Row>
+        <Text variant="figure" testID="departs">
+          {clockOf(from.at)}
+        </Text>
+        <View style={styles.line} />
+        <Icon name={icon} tone="action" size={14} />
+        <Text variant="small" tone="second" style={styles.shrinks}>
+          {formatElapsed(from.at, to.at)}
+        </Text>
+        <View style={styles.line} />
+        <Text variant="figure">{clockOf(to.at)}</Text>
+      </Row>
+      <Row align="flex-start" gap={space.xs}>
+        <Text variant="small" tone="second" grow>
+          {from.name}
+        </Text>
+        {note ? (
+          <Text variant="small" tone="quiet" center style={styles.shrinks}>
+            {note}
+          </Text>
+        ) : null}
+        <Text variant="small" tone="second" grow style={styles.arrival}>
+          {dayShift ? (
+            <Text variant="smallStrong" tone="warning">
+              {dayShift}{' '}
+            </Text>
+          ) : null}
+          {to.name}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: { flex: 1, height: 2, borderRadius: radius.pill, backgroundColor: palette.border },
+  shrinks: { flexShrink: 1 },
+  arrival: { textAlign: 'right' },
+}));
