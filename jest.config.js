@@ -36,7 +36,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
-  setupFilesAfterEnv: ['./test/screens/support/setup.ts'].filter(require('node:fs').existsSync),
+  setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [allBut([...ESM_ONLY, ...FOR_METRO]), '/@react-native/babel-preset/'],
 });

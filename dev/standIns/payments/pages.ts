@@ -69,7 +69,7 @@ export const payPage = (request: IntentRequest, savedCard?: Card) =>
       <form method="post">
         <section>${savedCard ? savedCardLine(savedCard) : FIELDS[request.method]}</section>
         <button class="main" name="outcome" value="approve">Approve</button>
-        <small>No money moves. Or try what else a bank can do:</small>
+        <small>No money moves. Other outcomes to try:</small>
         <div class="pair">
           <button name="outcome" value="decline">Decline</button>
           <button name="outcome" value="hang">Hang</button>
