@@ -5,6 +5,7 @@ import { outlineOf, type Offer } from './offer';
 import { capPolicy } from './policy';
 import { refundAmount, refundInFull } from './refunds';
 import type { Selection } from './selection';
+import { inSlots } from './slots';
 import { changeRefund, hasLapsed, netPaid, openOrder } from './state';
 
 // Held seats and places are kept from other travelers, so those holds are the short ones.
@@ -120,6 +121,7 @@ export function confirmOrder(booking: Booking, reservation: Reservation, now: In
     ...withStatus(booking, 'modified', now),
     ...order,
     details: { ...order.details, policy: capPolicy(order.details.policy, refundPct) },
+    travelers: inSlots(order.details, booking.travelers),
     pickup: movePickup(booking.pickup, booking.details, order.details),
     supplierRef,
     pnr,

@@ -7,7 +7,7 @@ import { MINUTE, shiftTime, type Instant } from '../time';
 import { travelerSchema } from '../travelers';
 import type { Booking, Pickup } from './booking';
 import type { Offer } from './offer';
-import { slotsOf, travelerProblems } from './slots';
+import { inSlots, slotsOf, travelerProblems } from './slots';
 
 /** What the traveler fills in at Review. */
 export const reviewSchema = z.object({
@@ -92,15 +92,10 @@ export const reviewSchemaFor = (offer: Offer, now: Instant) =>
 
 /** The part of a review that the booking shows. Birth dates and passports stay out of it. */
 export function withReview(booking: Booking, review: Review): Booking {
-  const slots = slotsOf(booking.details);
   return {
     ...booking,
     travelerIds: review.travelers.flatMap(({ profileId }) => profileId ?? []),
-    travelers: review.travelers.map(({ firstName, lastName }, index) => ({
-      firstName,
-      lastName,
-      label: slots[index]?.label ?? '',
-    })),
+    travelers: inSlots(booking.details, review.travelers),
     contact: review.contact,
     pickup: pickupFor(booking.details, review.pickup),
     answers: questionsOf(booking.details).flatMap(({ id, label }) => {

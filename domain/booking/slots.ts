@@ -2,9 +2,11 @@ import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 
 import { crossesBorder, lastSegmentOf } from '../flights/offer';
+import type { Named } from '../names';
 import { ageOn, dateOf, todayInIndia, type Instant, type PlainDate } from '../time';
 import { formatDate } from '../timeWords';
 import type { Traveler } from '../travelers';
+import type { BookedTraveler } from './booking';
 import { outlineOf, type Offer } from './offer';
 
 const OLDEST = 120;
@@ -37,6 +39,16 @@ export function slotsOf(offer: Offer): TravelerSlot[] {
         repeated(count, name, minAge, maxAge),
       );
   }
+}
+
+/** Just the names, each labelled with its slot. */
+export function inSlots(offer: Offer, travelers: readonly Named[]): BookedTraveler[] {
+  const slots = slotsOf(offer);
+  return travelers.map(({ firstName, lastName }, index) => ({
+    firstName,
+    lastName,
+    label: slots[index]?.label ?? '',
+  }));
 }
 
 /** "12 and over", "2 to 11", "under 2"; null when any age will do. */
