@@ -20,7 +20,7 @@ import { queueActions } from './staff/queues';
 import { setRole } from './staff/roles';
 import { moveBooking } from './trips/placement';
 
-export const handlers: { [A in Area]: Partial<Handlers<A>> } = {
+export const handlers: { [A in Area]: Handlers<A> } = {
   account: { ...signInActions, removeCard, deleteAccount },
   search: searchActions,
   checkout: {

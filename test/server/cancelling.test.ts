@@ -17,6 +17,7 @@ test('cancel sent twice at once on ₹1,000 makes one refund of ₹1,000 and fre
   expect(await all('refunds')).toMatchObject([{ amountPaise: 100_000, status: 'succeeded' }]);
   expect(ledger()).toEqual([[100_000, 100_000]]);
   expect(await all('departures')).toMatchObject([{ sold: 0 }]);
+  expect(await all('bookingDocuments')).toEqual([]);
 });
 
 test('the deadline passes while she reads the refund: she is asked again, by the policy she bought', async () => {

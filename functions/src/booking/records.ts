@@ -14,6 +14,7 @@ import { instantOf, type Instant } from '@/domain/time';
 
 import { queueNotice } from '../notices/queue';
 import type { Server } from '../server';
+import { documentsRef } from './documents';
 
 const AT_ONCE = 0;
 
@@ -73,5 +74,9 @@ export function writeConsequences(
 
   // With no contact, the account has been deleted or the traveler never got as far as paying.
   if (!after.contact) return;
+  // Passports and birth dates are of no further use to a booking that is over.
+  if (after.status === 'failed' || after.status === 'cancelled') {
+    batch.delete(documentsRef(server, after.id));
+  }
   for (const message of messagesAbout(before, after)) queueNotice(server, batch, owner, message);
 }
