@@ -3,19 +3,18 @@ import { priceOf, type Purchase } from '@/domain/deals/rules';
 import { cityOf } from '@/domain/places/directory';
 import { Refusal } from '@/domain/refusal';
 
-import { currentDeals } from '../deals';
 import type { Handler } from '../server';
 import { refusePastDate, requirePlace } from './checks';
-import { searchFailed } from './offers';
+import { searchFailed, withDeals } from './offers';
 
 export const searchBuses: Handler<'search', 'buses'> = async (server, query) => {
   const [from, to] = [cityOf(requirePlace(query.from)), cityOf(requirePlace(query.to))];
   refusePastDate(query.date, from, server.clock.now());
 
-  const [listings, deals] = await Promise.all([
-    server.buses.search({ from, to, date: query.date }).catch(searchFailed),
-    currentDeals(server),
-  ]);
+  const [listings, deals] = await withDeals(
+    server,
+    server.buses.search({ from, to, date: query.date }),
+  );
   const now = server.clock.now();
   const results = listings.map((listing) => {
     const { trip, basePaise, taxPaise } = listing;

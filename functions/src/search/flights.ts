@@ -1,9 +1,8 @@
 import { Refusal } from '@/domain/refusal';
 
-import { currentDeals } from '../deals';
 import type { Handler } from '../server';
 import { refusePastDate, requirePlace } from './checks';
-import { priced, searchFailed } from './offers';
+import { priced, withDeals } from './offers';
 
 export const searchFlights: Handler<'search', 'flights'> = async (server, query) => {
   const [origin, destination] = [requirePlace(query.from), requirePlace(query.to)];
@@ -21,9 +20,6 @@ export const searchFlights: Handler<'search', 'flights'> = async (server, query)
     );
   }
 
-  const [offers, deals] = await Promise.all([
-    server.flights.search({ ...query, from, to }).catch(searchFailed),
-    currentDeals(server),
-  ]);
+  const [offers, deals] = await withDeals(server, server.flights.search({ ...query, from, to }));
   return priced(offers, deals, server.clock.now());
 };

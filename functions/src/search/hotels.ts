@@ -5,10 +5,9 @@ import type { Place } from '@/domain/places/place';
 import { cityOf, placeNamed, searchPlaces } from '@/domain/places/search';
 import { Refusal } from '@/domain/refusal';
 
-import { currentDeals } from '../deals';
 import type { Handler, Server } from '../server';
 import { refusePastDate, requirePlace } from './checks';
-import { priced, searchFailed } from './offers';
+import { priced, withDeals } from './offers';
 
 // Further than this from a hotel, a town of the right name is only a namesake.
 const MAX_KM_FROM_CENTRE = 120;
@@ -39,10 +38,7 @@ async function findHotels(
 }
 
 export const searchHotels: Handler<'search', 'hotels'> = async (server, query) => {
-  const [{ offers, place }, deals] = await Promise.all([
-    findHotels(server, query).catch(searchFailed),
-    currentDeals(server),
-  ]);
+  const [{ offers, place }, deals] = await withDeals(server, findHotels(server, query));
   const centre = place ? cityOf(place) : offers[0] && centreNear(offers[0].hotel);
   return {
     offers: priced(offers, deals, server.clock.now()),
@@ -52,10 +48,7 @@ export const searchHotels: Handler<'search', 'hotels'> = async (server, query) =
 };
 
 export const showHotel: Handler<'search', 'hotel'> = async (server, query) => {
-  const [detail, deals] = await Promise.all([
-    server.hotels.detail(query).catch(searchFailed),
-    currentDeals(server),
-  ]);
+  const [detail, deals] = await withDeals(server, server.hotels.detail(query));
   const rooms = priced(detail?.rooms ?? [], deals, server.clock.now());
   if (!detail || !rooms.length) throw new Refusal('unavailable');
   return { ...detail, rooms };

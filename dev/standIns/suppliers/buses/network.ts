@@ -11,9 +11,9 @@ const TIER_ENDS = [9, 48, 260];
 /** How far apart, as the crow flies, towns of two tiers can be and still have a direct bus. */
 const REACH_KM = [
   [1250, 1000, 800, 640],
-  [1000, 700, 450, 240],
-  [800, 450, 250, 65],
-  [640, 240, 65, 0],
+  [1000, 700, 450, 260],
+  [800, 450, 250, 70],
+  [640, 260, 70, 0],
 ];
 
 /** Best known first. */
