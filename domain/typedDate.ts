@@ -7,7 +7,7 @@ import type { PlainDate } from './time';
 
 // The day comes before the month, as in India. A two-digit year could be either century.
 const WRITINGS: [shape: RegExp, pattern: string][] = [
-  [/^\d{8}$/, 'ddMMyyyy'],
+  [/^\d{4}(19|20)\d\d$/, 'ddMMyyyy'],
   [/^\d\d? \d\d? (19|20)\d\d$/, 'd M yyyy'],
   [/^\d\d? [a-z]+ (19|20)\d\d$/i, 'd MMMM yyyy'],
   [/^(19|20)\d\d \d\d? \d\d?$/, 'yyyy M d'],

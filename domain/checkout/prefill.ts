@@ -60,7 +60,7 @@ function prefillTravelers(offer: Offer, { profiles, account, draft }: Known, now
   const isOwner = (profile: TravelerProfile) => Number(fullName(profile) === account?.name);
   const unplaced = profiles
     .filter(({ id }) => !drafted.some((entry) => entry?.profileId === id))
-    .sort((a, b) => isOwner(b) - isOwner(a));
+    .sort((a, b) => isOwner(b) - isOwner(a) || a.dob.localeCompare(b.dob));
 
   return slotsOf(offer).map((slot, index) => {
     if (drafted[index]) return drafted[index];

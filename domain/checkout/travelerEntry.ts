@@ -1,4 +1,3 @@
-import { fullName } from '../names';
 import { HOME_COUNTRY } from '../nationalities';
 import type { Traveler, TravelerProfile } from '../travelers';
 
@@ -44,13 +43,14 @@ type Identity = Pick<TravelerEntry, 'profileId' | 'firstName' | 'lastName' | 'do
 
 /** The saved traveler that these details are about. Typing another name over one starts anew. */
 export function profileFor(entry: Identity, profiles: readonly TravelerProfile[]) {
+  const namesakes = profiles.filter(({ firstName }) => isSameText(firstName, entry.firstName));
+  const likenesses = ({ lastName, dob }: TravelerProfile) => [
+    isSameText(lastName, entry.lastName),
+    dob === entry.dob,
+  ];
   return (
-    profiles.find(
-      ({ id, firstName }) => id === entry.profileId && isSameText(firstName, entry.firstName),
-    ) ??
-    profiles.find(
-      (saved) => saved.dob === entry.dob && isSameText(fullName(saved), fullName(entry)),
-    )
+    namesakes.find((saved) => saved.id === entry.profileId && likenesses(saved).some(Boolean)) ??
+    namesakes.find((saved) => likenesses(saved).every(Boolean))
   );
 }
 

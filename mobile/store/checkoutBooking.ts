@@ -9,6 +9,11 @@ import { useAccountStore } from './account';
 import { useCheckoutStore } from './checkout';
 import { rememberBooking } from './savedTrips';
 
+const BOOKING_KEY = ['checkout', 'booking'];
+
+// Kept just long enough to pass between screens: an old copy would send Payment the wrong way.
+queryClient.setQueryDefaults(BOOKING_KEY, { gcTime: 1000 });
+
 // An answer can arrive after its traveler has signed out.
 const isOwn = ({ userId }: Booking) => userId === useAccountStore.getState().account?.id;
 
@@ -26,7 +31,7 @@ function passOn(booking: Booking) {
 /** A booking in checkout. Fetching it also makes the server ask the bank and the supplier. */
 export const checkoutBookingQuery = (bookingId: string) =>
   queryOptions({
-    queryKey: ['checkout', 'booking', bookingId],
+    queryKey: [...BOOKING_KEY, bookingId],
     queryFn: async ({ signal }) => {
       const booking = await callServer('checkout', 'settle', { bookingId });
       if (!signal.aborted && isOwn(booking)) passOn(booking);

@@ -6,6 +6,7 @@ import { useCheckoutStore, type CheckoutChoice } from './checkout';
 import { recordBooking, refreshAvailability } from './checkoutBooking';
 
 let latest: Promise<unknown> = Promise.resolve();
+let grantedRequestId: string | null = null;
 
 // A release that overtook the next hold on the way to the server would give that one up too.
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -20,15 +21,17 @@ export const takeHold = ({ requestId, selection, code, changeBookingId }: Checko
     const booking = await (changeBookingId
       ? callServer('bookings', 'startChange', { requestId, selection, bookingId: changeBookingId })
       : callServer('checkout', 'hold', { requestId, selection, code, replaces }));
+    grantedRequestId = requestId;
     void useCheckoutStore.setState({ heldId: openOrder(booking) ? booking.id : null });
     recordBooking(booking);
     return booking;
   });
 
-export const giveUpHold = () =>
+/** Releases what this choice holds. One that was refused leaves an earlier hold alone. */
+export const giveUpHold = ({ requestId }: CheckoutChoice) =>
   inTurn(async () => {
     const bookingId = useCheckoutStore.getState().heldId;
-    if (!bookingId) return;
+    if (!bookingId || requestId !== grantedRequestId) return;
     try {
       recordBooking(await callServer('checkout', 'release', { bookingId }));
       void useCheckoutStore.setState({ heldId: null });

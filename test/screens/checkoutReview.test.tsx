@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { Refusal } from '@/domain/refusal';
+import { recordServerTime } from '@/mobile/services/clock';
 import { carryCode } from '@/mobile/store/checkout';
 
 import { aFlightToDubai, aProfile, aWalkOffer } from '../support/checkoutWares';
@@ -141,6 +142,21 @@ test('a clash warns without blocking, and a shared trip gains the booking only i
   await user.press(optIn);
   await user.press(await findButton('Continue'));
   expect((await reviewSent(seller)).joinsSharedTrip).toBe('jaipur');
+});
+
+test('the hold runs out by the server’s clock, and starting again keeps what was typed', async () => {
+  const seller = aSeller();
+  const { user } = await openReview(seller, { docs: NEWCOMER });
+  await fill('First name', 'Meena');
+  await fill('Date of birth', '1403');
+  const lapsed = seller.booking;
+
+  recordServerTime(lapsed.expiresAt);
+  await user.press(await findButton('Start again'));
+  await screen.findByText('Your places are held');
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('Meena');
+  expect(screen.getByLabelText('Date of birth')).toHaveDisplayValue('14/03');
+  expect(seller.sent('checkout.hold')[1].replaces).toBe(lapsed.id);
 });
 
 test('leaving Review gives the places up', async () => {

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import type { Booking } from '@/domain/booking/booking';
 import { amountDue } from '@/domain/booking/state';
@@ -9,12 +10,21 @@ import { OrderOutcome } from '@/mobile/components/checkout/OrderOutcome';
 import { PaymentForm } from '@/mobile/components/checkout/PaymentForm';
 import { usePay } from '@/mobile/hooks/checkout/usePay';
 import { useProgress } from '@/mobile/hooks/checkout/useProgress';
+import { usePhone } from '@/mobile/hooks/usePhone';
 
 import type { CheckoutParams } from './routes';
 
 function PaymentStage({ booking }: { booking: Booking }) {
   const progress = useProgress(booking);
   const paying = usePay(booking);
+
+  // Once the hold has run out, anything paid on the provider's page could only be refunded.
+  const { paymentBrowser } = usePhone();
+  const isTooLate = paying.isPending && progress.stage === 'with_bank';
+  useEffect(() => {
+    if (isTooLate) paymentBrowser.dismiss();
+  }, [isTooLate, paymentBrowser]);
+
   if (progress.stage !== 'payable' || paying.isWithBank)
     return <OrderOutcome booking={booking} progress={progress} />;
   const wasLeftAtReview = !booking.contact;

@@ -9,6 +9,7 @@ import { TextField } from '@/mobile/components/TextField';
 import { strings } from '@/mobile/constants/strings';
 import { useCoupon } from '@/mobile/hooks/checkout/useCoupon';
 import { describeError } from '@/mobile/services/errors';
+import { showError } from '@/mobile/store/toast';
 
 const words = strings.checkout.coupon;
 
@@ -34,7 +35,7 @@ export function CouponField({ booking, carriedCode }: Props) {
               {...button}
               label={words.remove}
               aria-label={words.removeCode(code)}
-              onPress={() => coupon.apply(null)}
+              onPress={() => coupon.apply(null, { onError: showError })}
             />
           }
         />

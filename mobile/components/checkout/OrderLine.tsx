@@ -37,7 +37,7 @@ export function OrderLine({ offer, label, superseded }: Props) {
       <Text variant={superseded ? 'strong' : 'heading'} tone={tone}>
         {title}
       </Text>
-      <Text variant="figureBody" tone={tone} struck={superseded}>
+      <Text variant="figureBody" tone={tone}>
         {formatWhen(offer)}
       </Text>
       <Text variant="small" tone="second">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import { useFormContext, useFormState } from 'react-hook-form';
 
 import type { Booking } from '@/domain/booking/booking';
@@ -23,6 +24,7 @@ type Props = { booking: Booking; progress: Progress };
 export function ReviewFooter({ booking, progress }: Props) {
   const navigation = useNavigation();
   const online = useOnline();
+  const isRepricing = useIsMutating({ mutationKey: ['checkout', 'coupon'] }) > 0;
   const { startAgain } = useCheckoutExits();
   const { errors } = useFormState();
   const { send, error, isPending } = useSendReview(
@@ -67,7 +69,7 @@ export function ReviewFooter({ booking, progress }: Props) {
         total={formatRupees(booking.totalPaise)}
         label={words.review.proceed}
         loading={isPending}
-        disabled={!online}
+        disabled={!online || isRepricing}
         onPress={send}
       />
     </>

@@ -3,7 +3,7 @@ import { ageBand, type TravelerSlot } from '@/domain/booking/slots';
 import { fullName } from '@/domain/names';
 import { Button } from '@/mobile/components/Button';
 import { Card } from '@/mobile/components/Card';
-import { Row } from '@/mobile/components/Layout';
+import { Column, Row } from '@/mobile/components/Layout';
 import { Notice } from '@/mobile/components/Notice';
 import { Tag } from '@/mobile/components/Tag';
 import { Text } from '@/mobile/components/Text';
@@ -32,26 +32,29 @@ export function TravelerCard({ offer, slot, index }: Props) {
         <Text variant="heading">{title}</Text>
         <Tag label={dotted(slot.label, ageBand(slot))} />
       </Row>
-      <SavedTravelerChips
-        profiles={traveler.candidates}
-        chosen={profile}
-        onChoose={traveler.choose}
-      />
       {traveler.isOpen ? (
         <>
+          <SavedTravelerChips
+            profiles={traveler.candidates}
+            chosen={profile}
+            onChoose={traveler.choose}
+          />
           <TravelerFields prefix={prefix} />
           {traveler.withPassport && <PassportFields prefix={prefix} />}
         </>
       ) : (
         <Row>
-          <Text variant="small" tone="second" grow>
-            {describeTraveler(entry)}
-          </Text>
+          <Column gap={0} grow>
+            <Text variant="strong">{fullName(entry)}</Text>
+            <Text variant="small" tone="second">
+              {describeTraveler(entry)}
+            </Text>
+          </Column>
           <Button
             variant="text"
             compact
-            label={words.edit}
-            aria-label={words.editNamed(fullName(entry))}
+            label={words.change}
+            aria-label={words.changeNamed(fullName(entry))}
             onPress={traveler.open}
           />
         </Row>

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import type { Booking } from '@/domain/booking/booking';
 import { whyCodeIsUnused } from '@/domain/checkout/carriedCode';
 import { couponField } from '@/domain/fields';
@@ -10,10 +8,13 @@ import { callServer } from '@/mobile/services/server';
 import { carryCode } from '@/mobile/store/checkout';
 import { recheckBooking, recordBooking } from '@/mobile/store/checkoutBooking';
 
+import { useSingleMutation } from './useSingleMutation';
+
 /** Applies a typed code, or removes the one in use when given null. */
 export function useCoupon(booking: Booking, carriedCode: string | null) {
   const deals = useDeals().data ?? [];
-  const { mutate, reset, error, isPending, isIdle } = useMutation({
+  const { mutate, reset, error, isPending, isIdle } = useSingleMutation({
+    mutationKey: ['checkout', 'coupon', booking.id],
     mutationFn: async (typed: string | null) => {
       const code = couponField.nullable().safeParse(typed);
       if (!code.success) throw new Refusal('coupon', code.error.issues[0]?.message);

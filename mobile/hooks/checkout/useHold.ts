@@ -18,7 +18,10 @@ export function useHold(choice: CheckoutChoice) {
     staleTime: Infinity,
   });
 
-  useEffect(() => navigation.addListener('beforeRemove', () => void giveUpHold()), [navigation]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void giveUpHold(choice)),
+    [navigation, choice],
+  );
 
   const isSoldOut = isRefusal(hold.error, 'unavailable');
   const { mode } = choice.selection;

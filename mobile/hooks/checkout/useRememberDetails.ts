@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 
 import type { Contact } from '@/domain/account';
 import {
@@ -21,6 +22,8 @@ export function useRememberDetails(withPassport: boolean) {
   const profiles = useTravelers().data ?? [];
   const updateUser = useUpdateUser().mutateAsync;
   const saveTraveler = useSaveTraveler().mutateAsync;
+  // A save that timed out may still arrive, so trying again must use the same id.
+  const unanswered = useRef(new Set<string>());
 
   return {
     /** Answers with the id of the traveler's profile, or null if they are to have none. */
@@ -29,10 +32,13 @@ export function useRememberDetails(withPassport: boolean) {
       const saved = profileFor(entry, profiles);
       if (!save || (saved && !differsFrom(entry, saved, withPassport))) return saved?.id ?? null;
 
-      // An id that names no profile is from a save that has not been answered yet.
-      const unansweredId = profiles.some(({ id }) => id === profileId) ? null : profileId;
-      const id = saved?.id ?? unansweredId ?? randomUUID();
-      saveTraveler({ ...withSavedPassport(traveler, saved), id }).catch(reportUnsaved);
+      const id =
+        saved?.id ?? (profileId && unanswered.current.has(profileId) ? profileId : randomUUID());
+      if (!saved) unanswered.current.add(id);
+      saveTraveler({ ...withSavedPassport(traveler, saved), id }).then(
+        () => unanswered.current.delete(id),
+        reportUnsaved,
+      );
       return id;
     },
 

@@ -7,9 +7,11 @@ import { z } from 'zod';
 
 import { BLANK_ENTRY, entryFrom, type TravelerEntry } from '@/domain/checkout/travelerEntry';
 import { fullName } from '@/domain/names';
+import { todayInIndia } from '@/domain/time';
 import { travelerSchema, type TravelerProfile } from '@/domain/travelers';
 import { strings } from '@/mobile/constants/strings';
 import { useDiscardGuard } from '@/mobile/hooks/useDiscardGuard';
+import { serverNow } from '@/mobile/services/clock';
 import { askToConfirm } from '@/mobile/store/question';
 import { forgetDraft } from '@/mobile/store/reviewDraft';
 import { showToast } from '@/mobile/store/toast';
@@ -17,7 +19,13 @@ import { showToast } from '@/mobile/store/toast';
 import { useDeleteTraveler, useSaveTraveler } from './useTravelers';
 
 const words = strings.travelers;
-const entrySchema = z.preprocess((entry: TravelerEntry) => entry, travelerSchema);
+const entrySchema = z.preprocess(
+  (entry: TravelerEntry) => entry,
+  travelerSchema.refine(({ dob }) => dob <= todayInIndia(serverNow()), {
+    path: ['dob'],
+    error: words.fields.unborn,
+  }),
+);
 
 /** Adds a traveler, or edits or deletes this one. */
 export function useTravelerForm(profile: TravelerProfile | undefined) {
