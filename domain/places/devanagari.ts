@@ -6,9 +6,9 @@ const CONSONANTS = table(
   'कखगघङचछजझञटठडढणतथदधनपफबभमयरलळवशषसह',
   'k kh g gh n ch chh j jh n t th d dh n t th d dh n p ph b bh m y r l l v sh sh s h',
 );
-const VOWELS = table('अआइईउऊऋएऐओऔऑं', 'a a i i u u ri e ai o au o n');
+const VOWELS = table('अआइईउऊऋएऐओऔऑऎऒं', 'a a i i u u ri e ai o au o e o n');
 // The last sign is the virama, which leaves a consonant with no vowel at all.
-const VOWEL_SIGNS = table('ािीुूृेैोौॉॅ्', 'a i i u u ri e ai o au o e ');
+const VOWEL_SIGNS = table('ािीुूृेैोौॉॅॆॊ्', 'a i i u u ri e ai o au o e e o ');
 
 /** Folded Devanagari in Latin letters, as it is said: जयपुर is "jaypur". Other text is kept. */
 export function romanize(folded: string): string {

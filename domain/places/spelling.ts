@@ -2,12 +2,21 @@ const UNACCENTED: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i',
 
 export const hasDevanagari = (text: string): boolean => /[\u0900-\u097f]/.test(text);
 
+// Unicode lays out Bengali, Kannada and India's other scripts letter for letter like Devanagari.
+function inDevanagari(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u0980-\u0d7f]/g, (letter) =>
+      String.fromCharCode(0x900 + (letter.charCodeAt(0) % 0x80)),
+    );
+}
+
 function withoutAccents(text: string): string {
   return (
-    text
+    inDevanagari(text)
       .normalize('NFKD')
       // Latin accents, the nukta, and the invisible marks that keyboards and pasting leave behind.
-      .replace(/[\u0300-\u036f]|\u093c|[\u200b-\u200f]|[‘’ʻ]/g, '')
+      .replace(/[\u0300-\u036f]|\u093c|[\u0970-\u097f]|[\u200b-\u200f]|[‘’ʻ]/g, '')
       .toLowerCase()
       .replace(/[øłđıßæ]/g, (letter) => UNACCENTED[letter] ?? letter)
       // Hindi writes a nasal before a consonant in three ways: मुम्बई is मुंबई.

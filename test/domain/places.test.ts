@@ -114,8 +114,11 @@ describe('case, spaces, accents and extra words', () => {
   });
 });
 
-describe('a name typed in Devanagari', () => {
+describe('a name typed in an Indian script', () => {
   findsFirst({
+    சென்னை: 'chennai',
+    ಬೆಂಗಳೂರು: 'bengaluru',
+    কলকাতা: 'kolkata',
     मुंबई: 'mumbai',
     मुम्बई: 'mumbai',
     दिल्ली: 'delhi',
