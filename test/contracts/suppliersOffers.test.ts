@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { busTowns, hasRoute } from '@/dev/standIns/suppliers/buses/network';
 import { servicesOn } from '@/dev/standIns/suppliers/buses/timetable';
 import { BUS_TYPES } from '@/domain/buses/offer';
-import { allPlaces, placeById } from '@/domain/places/directory';
+import { allPlaces } from '@/domain/places/directory';
 import { distanceKm } from '@/domain/places/distance';
 import { dateOf, HOUR, instantOf } from '@/domain/time';
 
