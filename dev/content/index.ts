@@ -1,5 +1,6 @@
 import { ratingOf } from '@/domain/excursions/ratings';
 import { todayInIndia } from '@/domain/time';
+import { editCatalogue } from '@/functions/src/catalogue/listings';
 import { changeStars } from '@/functions/src/catalogue/ratings';
 import { dispatch } from '@/functions/src/dispatch';
 import type { Server } from '@/functions/src/server';
@@ -20,4 +21,6 @@ export async function publishSampleContent(server: Server, adminUid: string): Pr
     ),
   );
   await batch.commit();
+  // The front page is ordered by ratings, so it is made again now that there are some.
+  await editCatalogue(server, async () => new Map());
 }

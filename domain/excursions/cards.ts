@@ -58,7 +58,9 @@ function listingOf(item: Package, place: Place, foundBy: string[]): Listing {
     image: item.images[0] ?? null,
     area: place.area,
     centre: { lat: place.lat, lng: place.lng },
-    keywords: keywordsOf([title, destination, place.area, item.summary, ...foundBy].join(' ')),
+    keywords: keywordsOf(
+      [title, destination, place.area, item.summary, ...item.highlights, ...foundBy].join(' '),
+    ),
   };
 }
 

@@ -23,7 +23,7 @@ export interface Destination extends Area, Pick<ExcursionCard, 'area' | 'region'
 }
 
 export interface FrontPage {
-  /** Most visited first. */
+  /** In the order of their most popular excursions. */
   destinations: Destination[];
   categories: Category[];
 }

@@ -2,8 +2,8 @@ import { fold } from '../places/spelling';
 
 // Words that would match nearly everything, or that people add around what they mean.
 const FILLER = new Set(
-  `an and activity at best by day do excursion for from holiday in near of on or package the thing
-  to top tour trip with`.split(/\s+/),
+  `an and activity at best by day do excursion for from holiday in near of on or package ride
+  sightseeing the thing ticket to top tour trip with`.split(/\s+/),
 );
 
 function singular(word: string): string {

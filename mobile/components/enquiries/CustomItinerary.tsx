@@ -11,7 +11,7 @@ export function CustomItineraryRow() {
   return (
     <RowGroup>
       <IconRow
-        icon="sparkles"
+        icon="map"
         tone="gold"
         title={words.custom}
         detail={words.customDetail}

@@ -22,5 +22,5 @@ export const enquiries = {
   send: 'Send enquiry',
   sent: 'An expert will call you',
   sentDetail: (phone: string) =>
-    `We have your enquiry and will ring ${phone}. There is nothing to pay until you accept a quote.`,
+    `We have your enquiry and will ring ${phone.replace(/ /g, '\u00a0')}. There is nothing to pay until you accept a quote.`,
 } as const;

@@ -1,7 +1,7 @@
 import type { ExcursionCard } from '@/domain/excursions/cards';
 import { destinationCovering } from '@/domain/excursions/catalogue';
 import type { Category } from '@/domain/excursions/categories';
-import { matchesSearch, readSearch } from '@/domain/excursions/search';
+import { bestMatches, fetchKeywords, readSearch } from '@/domain/excursions/search';
 import { placeById } from '@/domain/places/search';
 import { MINUTE } from '@/domain/time';
 import { strings } from '@/mobile/constants/strings';
@@ -40,12 +40,16 @@ async function findByWords(words: string): Promise<Found> {
     }),
   ]);
   const search = readSearch(words, vocabulary, destinations);
-  const [rarest] = search.terms;
-  const cards = rarest ? await catalogue.readCardsWithAny(rarest) : [];
+  let best = bestMatches<ExcursionCard>([], search);
+  for (const keywords of fetchKeywords(search)) {
+    best = bestMatches(await catalogue.readCardsWithAny(keywords), search);
+    if (best.isExact) break;
+  }
+  const correction = search.readAs ? searchWords.readAs(search.readAs) : undefined;
   return {
     title: results.forWords(words),
-    note: search.readAs ? searchWords.readAs(search.readAs) : undefined,
-    cards: cards.filter((card) => matchesSearch(card, search)),
+    note: best.isExact ? correction : searchWords.closest,
+    cards: best.cards,
   };
 }
 

@@ -34,9 +34,6 @@ export function ExcursionTile({ listed, dated = false }: { listed: Listed; dated
             <RatingLine rating={card.rating} ratingCount={card.ratingCount} />
             <Trait icon="time-outline" label={formatMinutes(card.durationMinutes)} />
             {card.hotelPickup && <Trait icon="car-outline" label={words.hotelPickup} />}
-            {listed.freeCancellation && (
-              <Trait icon="checkmark-circle" tone="good" label={words.freeCancellation} />
-            )}
           </Row>
           {start.scarce && (
             <Tag
@@ -45,7 +42,11 @@ export function ExcursionTile({ listed, dated = false }: { listed: Listed; dated
               label={words.at(placesLeftWords(option, start), start.time)}
             />
           )}
-          <PriceTag price={price} note={words.withTaxes(priceUnit(option))} />
+          <PriceTag price={price} note={words.withTaxes(priceUnit(option))}>
+            {listed.freeCancellation && (
+              <Trait icon="checkmark-circle" tone="good" label={words.freeCancellation} />
+            )}
+          </PriceTag>
         </Column>
       </Card>
       <SaveButton id={card.id} title={card.title} style={styles.save} />

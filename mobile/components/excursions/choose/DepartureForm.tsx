@@ -1,3 +1,4 @@
+import { freeUntil } from '@/domain/booking/policy';
 import type { Picks } from '@/domain/excursions/choice';
 import type { ExcursionBooking } from '@/domain/excursions/moving';
 import { excursionOffer } from '@/domain/excursions/offer';
@@ -44,6 +45,8 @@ export function DepartureForm({ excursion, option, picks, market, moving }: Depa
   const { order } = choice;
   const offer = order && excursionOffer(excursion, order.selection, market.now);
   const clashes = offer ? clashesWith(offer, otherBookings) : [];
+  const missesFreeCancellation =
+    !moving && offer?.policy[0]?.refundPct === 100 && !freeUntil(offer.policy, market.now);
   const booked = moving?.details;
 
   return (
@@ -82,6 +85,7 @@ export function DepartureForm({ excursion, option, picks, market, moving }: Depa
             booked={booked?.start}
             onPick={pickTime}
           />
+          {missesFreeCancellation && <Notice message={words.tooLateForFree} />}
           {clashes.length > 0 && (
             <Notice tone="warning" title={words.clash} message={clashes.join('\n')} />
           )}

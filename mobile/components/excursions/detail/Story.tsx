@@ -19,7 +19,7 @@ export function Story({ item, routeTitle, halts }: Props) {
     <>
       {highlights.length > 0 && (
         <Section title={words.highlights}>
-          <Points lines={highlights} icon="sparkles" tone="gold" />
+          <Points lines={highlights} icon="sunny" tone="gold" />
         </Section>
       )}
       <Section title={words.about}>
