@@ -77,6 +77,13 @@ function freeDaysAfter(event: TripEvent, next: TripEvent, events: TripEvent[], n
     }));
 }
 
+/** A flight east over the date line lands the day before it left, and the count starts there. */
+function dayNumber({ at, rank }: Placed, opening: TripEvent): number | null {
+  const since = (first: LocalTime) => daysBetween(dateOf(first), dateOf(at)) + 1;
+  if (rank <= opening.rank) return since(opening.at) > 0 ? 1 : null;
+  return Math.max(1, since(opening.at), since(opening.item.end));
+}
+
 /** A trip day by day, each entry under the date on its own place's calendar. */
 export function timelineOf(bookings: readonly Booking[], now: Instant): TimelineDay[] {
   const events = eventsOf(bookings);
@@ -99,9 +106,8 @@ export function timelineOf(bookings: readonly Booking[], now: Instant): Timeline
     if (entry.kind === 'free' && previous?.kind === 'free') previous.dates.push(date);
     else if (day?.date === date) day.entries.push(entry);
     else {
-      const number = daysBetween(dateOf(opening.at), date) + 1;
       const isToday = date === todayAt(entry.at, now);
-      days.push({ date, number: number > 0 ? number : null, isToday, entries: [entry] });
+      days.push({ date, number: dayNumber(entry, opening), isToday, entries: [entry] });
     }
   }
   return days;
