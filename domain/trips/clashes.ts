@@ -1,13 +1,13 @@
 import type { Booking } from '../booking/booking';
 import type { Offer } from '../booking/offer';
 import { isLive } from '../booking/state';
-import type { ExcursionOffer } from '../excursions/offer';
 import { arrivalOf, departureOf } from '../flights/offer';
 import type { HotelOffer } from '../hotels/offer';
 import { distanceKm, type Point } from '../places/distance';
 import { clockOf, dateOf, DAY, HOUR, instantOf, MINUTE, type LocalTime } from '../time';
 import { formatDate, formatElapsed } from '../timeWords';
 
+type Outing = { mode: 'package'; start: LocalTime; end: LocalTime; meetingPoint: Point };
 type Stop = Point & { city: string; at: LocalTime };
 type Leg = { mode: keyof typeof VEHICLES; from: Stop; to: Stop };
 
@@ -26,7 +26,7 @@ const LONG_WAY = 6 * HOUR;
 const gap = (from: LocalTime, to: LocalTime) => instantOf(to) - instantOf(from);
 
 /** "14:10", with the date when it is not the excursion's own. */
-function when(time: LocalTime, { start }: ExcursionOffer): string {
+function when(time: LocalTime, { start }: Outing): string {
   const day = dateOf(time) === dateOf(start) ? '' : ` on ${formatDate(time, 'd MMM')}`;
   return clockOf(time) + day;
 }
@@ -45,12 +45,12 @@ function legsOf(offer: Offer): Leg[] {
 }
 
 /** Whether this end of a journey, and clearly not the other, is the one for the excursion. */
-function serves(end: Point, other: Point, { meetingPoint }: ExcursionOffer): boolean {
+function serves(end: Point, other: Point, { meetingPoint }: Outing): boolean {
   const distance = distanceKm(end, meetingPoint);
   return distance <= REACH_KM && distanceKm(other, meetingPoint) > 2 * distance;
 }
 
-function legClashes(outing: ExcursionOffer, legs: readonly Leg[]): string[] {
+function legClashes(outing: Outing, legs: readonly Leg[]): string[] {
   const { start, end, meetingPoint } = outing;
   const leaves = ({ mode, from }: Leg) => `your ${mode} leaves at ${when(from.at, outing)}`;
   const arrives = ({ mode, to }: Leg) =>
@@ -85,14 +85,14 @@ function legClashes(outing: ExcursionOffer, legs: readonly Leg[]): string[] {
   return isAway ? [`Starts after ${leaves(last)}`] : [];
 }
 
-function stayClash({ start, meetingPoint }: ExcursionOffer, stay: HotelOffer): string[] {
+function stayClash({ start, meetingPoint }: Outing, stay: HotelOffer): string[] {
   const isDuring = gap(stay.checkIn, start) >= 0 && gap(start, stay.checkOut) > 0;
   return isDuring && distanceKm(stay.hotel, meetingPoint) > REACH_KM
     ? [`Too far from ${stay.hotel.city}, where you are staying that day`]
     : [];
 }
 
-function outingClash(outing: ExcursionOffer, other: ExcursionOffer): string[] {
+function outingClash(outing: Outing, other: Outing & { title: string }): string[] {
   const spare = Math.max(gap(outing.end, other.start), gap(other.end, outing.start));
   const booked = `${other.title}, which you have at ${when(other.start, outing)}`;
   if (spare < 0) return [`Overlaps ${booked}`];
@@ -105,7 +105,7 @@ function outingClash(outing: ExcursionOffer, other: ExcursionOffer): string[] {
  * other modes. When moving a booking, leave that booking out.
  */
 export function clashesWith(
-  offer: Offer,
+  offer: Offer | Outing,
   bookings: readonly Pick<Booking, 'status' | 'details'>[],
 ): string[] {
   if (offer.mode !== 'package') return [];

@@ -7,6 +7,7 @@ import {
   daysBetween,
   instantOf,
   localTime,
+  localTimeAt,
   offsetMinutesOf,
   plusDays,
   todayAt,
@@ -32,6 +33,8 @@ export type TimelineEntry = TripEvent | Deadline | FreeDays;
 
 export interface TimelineDay {
   date: PlainDate;
+  /** Later than `date` for a run of free days. */
+  lastDate: PlainDate;
   /** From 1. Null before the trip begins, when there are only deadlines. */
   number: number | null;
   isToday: boolean;
@@ -40,13 +43,18 @@ export interface TimelineDay {
 
 const placed = (key: string, at: LocalTime): Placed => ({ key, at, rank: instantOf(at) });
 
+function endOf(entry: TimelineEntry): LocalTime {
+  return 'item' in entry && entry.item.mode !== 'hotel' ? entry.item.end : entry.at;
+}
+
 function deadlinesOf(booking: Booking, now: Instant): Deadline[] {
   const checkIns = checkInsOf(booking).flatMap((checkIn): Deadline[] => {
     const { phase } = checkInStage(checkIn, now);
     if (!checkIn.window || (phase !== 'waiting' && phase !== 'open')) return [];
     const { opens, closes } = checkIn.window;
     const key = `${booking.id}-check-in-${checkIn.journey}`;
-    return [{ ...placed(key, opens), kind: 'check_in', booking, checkIn, closes }];
+    const at = phase === 'open' ? localTimeAt(now, offsetMinutesOf(opens)) : opens;
+    return [{ ...placed(key, at), kind: 'check_in', booking, checkIn, closes }];
   });
   const until = canCancel(booking, now) && freeUntil(booking.details.policy, now);
   if (!until) return checkIns;
@@ -59,22 +67,23 @@ function deadlinesOf(booking: Booking, now: Instant): Deadline[] {
 /** The days still to come between one event and the next. */
 function freeDaysAfter(event: TripEvent, next: TripEvent, events: TripEvent[], now: Instant) {
   const { item } = event;
-  const over = item.mode === 'hotel' ? event.at : item.end;
+  const over = endOf(event);
   const length = Math.max(0, daysBetween(dateOf(over), dateOf(next.at)) - 1);
   const spanning = (date: PlainDate) =>
     events
       .map((each) => each.item)
       .filter(({ start, end }) => dateOf(start) <= date && date <= dateOf(end));
-  return Array.from({ length }, (_, index) => plusDays(dateOf(over), index + 1))
-    .filter(
-      (date) => date >= todayAt(over, now) && spanning(date).every(({ mode }) => mode === 'hotel'),
-    )
-    .map((date): FreeDays => ({
-      ...placed(`${event.key}-${date}`, localTime(date, '23:59', offsetMinutesOf(over))),
-      kind: 'free',
-      dates: [date],
-      near: spanning(date)[0]?.from ?? item.to ?? item.from,
-    }));
+  const [first, ...rest] = Array.from({ length }, (_, index) => plusDays(dateOf(over), index + 1))
+    .filter((date) => date >= todayAt(over, now))
+    .filter((date) => spanning(date).every(({ mode }) => mode === 'hotel'));
+  if (!first) return [];
+  const free: FreeDays = {
+    ...placed(`${event.key}-free`, localTime(first, '00:00', offsetMinutesOf(over))),
+    kind: 'free',
+    dates: [first, ...rest],
+    near: spanning(first)[0]?.from ?? item.to ?? item.from,
+  };
+  return [free];
 }
 
 /** A flight east over the date line lands the day before it left, and the count starts there. */
@@ -101,14 +110,27 @@ export function timelineOf(bookings: readonly Booking[], now: Instant): Timeline
   const days: TimelineDay[] = [];
   for (const entry of entries) {
     const day = days.at(-1);
-    const previous = day?.entries.at(-1);
     const date = dateOf(entry.at);
-    if (entry.kind === 'free' && previous?.kind === 'free') previous.dates.push(date);
-    else if (day?.date === date) day.entries.push(entry);
-    else {
-      const isToday = date === todayAt(entry.at, now);
-      days.push({ date, number: dayNumber(entry, opening), isToday, entries: [entry] });
+    if (day && day.date <= date && date <= day.lastDate && entry.kind !== 'free') {
+      day.entries.push(entry);
+      continue;
     }
+    days.push({
+      date,
+      lastDate: (entry.kind === 'free' && entry.dates.at(-1)) || date,
+      number: dayNumber(entry, opening),
+      isToday: date === todayAt(entry.at, now),
+      entries: [entry],
+    });
   }
   return days;
+}
+
+/** How many days of a trip under way are behind the traveler; none before it or after it. */
+export function daysBehind(days: readonly TimelineDay[], now: Instant): number {
+  const isCurrent = (end: LocalTime) => dateOf(end) >= todayAt(end, now);
+  return Math.max(
+    0,
+    days.findIndex(({ entries }) => entries.map(endOf).some(isCurrent)),
+  );
 }

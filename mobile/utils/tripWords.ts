@@ -74,7 +74,7 @@ export function describeOffer(offer: Offer): string {
     case 'hotel':
       return dotted(formatNights(offer.checkIn, offer.checkOut), words.offer.rooms(offer.rooms));
     case 'bus':
-      return dotted(offer.trip.operator, offer.seats.join(', '));
+      return dotted(offer.trip.operator, words.offer.seats(offer.seats));
     case 'package':
       return offer.optionName;
   }
@@ -87,7 +87,9 @@ export function whereToBe({ kind, item, booking: { pickup } }: TripEvent): strin
     case 'bus':
       return words.events.boardAt(item.from.name);
     case 'excursion':
-      return pickup ? words.events.pickupFrom(pickup.name) : words.events.meetAt(item.from.name);
+      return pickup
+        ? words.events.pickupFrom(pickup.name, pickup.at && clockOf(pickup.at))
+        : words.events.meetAt(item.from.name);
     default:
       return item.from.detail ?? item.from.city;
   }

@@ -3,7 +3,7 @@ import { beginPayment, recordIntent } from '@/domain/booking/payments';
 import { policyBefore } from '@/domain/booking/policy';
 import { excursionOffer } from '@/domain/excursions/offer';
 import { bestPrice } from '@/domain/pricing';
-import { HOUR, instantOf } from '@/domain/time';
+import { HOUR, instantOf, offsetMinutesOf } from '@/domain/time';
 
 import { anExcursion } from './wares';
 
@@ -35,8 +35,18 @@ const terms = (start, basePaise) => ({
 });
 
 export function aSegment(from, leaves, to, lands, [airline, airlineName] = ['6E', 'IndiGo']) {
-  const airport = (city, when, terminal) => ({ ...place(city, when), airport: `${city} Airport`, terminal });
-  return { airline, airlineName, flightNumber: `${airline} 2134`, from: airport(from, leaves, '1'), to: airport(to, lands, '2') };
+  const airport = (city, when, terminal) => ({
+    ...place(city, when),
+    airport: `${city} Airport`,
+    terminal,
+  });
+  return {
+    airline,
+    airlineName,
+    flightNumber: `${airline} 2134`,
+    from: airport(from, leaves, '1'),
+    to: airport(to, lands, '2'),
+  };
 }
 
 export const aJourney = (...segments) => ({
@@ -63,7 +73,18 @@ export const stayOffer = (city, firstDay, lastDay) => ({
   ...terms(timeIn(city, `${firstDay} 14:00`), 2_000_000),
   mode: 'hotel',
   offerId: 'room',
-  hotel: { ...place(city), id: 'palm', name: 'Palm Grove', address: `4 Fort Road, ${city}`, phone: '+918322400100', stars: 4, rating: 4.4, reviewCount: 120, popularity: 50, amenities: [] },
+  hotel: {
+    ...place(city),
+    id: 'palm',
+    name: 'Palm Grove',
+    address: `4 Fort Road, ${city}`,
+    phone: '+918322400100',
+    stars: 4,
+    rating: 4.4,
+    reviewCount: 120,
+    popularity: 50,
+    amenities: [],
+  },
   room: { name: 'Garden room', beds: '1 king bed', breakfast: true },
   rooms: 1,
   guests: 2,
@@ -72,11 +93,23 @@ export const stayOffer = (city, firstDay, lastDay) => ({
 });
 
 export function busOffer(from, leaves, to, arrives) {
-  const stand = (city, when) => ({ ...place(city, when), placeId: city.toLowerCase(), name: `${city} bus stand` });
+  const stand = (city, when) => ({
+    ...place(city, when),
+    placeId: city.toLowerCase(),
+    name: `${city} bus stand`,
+  });
   return {
     ...terms(timeIn(from, leaves), 120_000),
     mode: 'bus',
-    trip: { id: 'night-bus', operator: 'Konkan Lines', operatorPhone: '+912224001000', types: ['ac', 'sleeper'], rating: 4.2, from: stand(from, leaves), to: stand(to, arrives) },
+    trip: {
+      id: 'night-bus',
+      operator: 'Konkan Lines',
+      operatorPhone: '+912224001000',
+      types: ['ac', 'sleeper'],
+      rating: 4.2,
+      from: stand(from, leaves),
+      to: stand(to, arrives),
+    },
     seats: ['L4'],
     boardingPoint: { id: 'circle', name: 'Market Circle', at: timeIn(from, leaves) },
   };
@@ -91,12 +124,18 @@ export function cruiseOffer(when, city = 'Goa') {
     title: 'River cruise',
     destination: city,
     durationMinutes: 120,
-    meetingPoint: { name: 'Old Jetty', directions: 'Under the bridge, at the blue gate.', lat, lng },
+    meetingPoint: {
+      name: 'Old Jetty',
+      directions: 'Under the bridge, at the blue gate.',
+      lat,
+      lng,
+    },
     operator: { name: 'River Boats', phone: '+919811122233' },
     option: { name: 'Upper deck', startTimes: [time] },
   });
   const departure = { optionId: 'shared', date: `2027-02-${day}`, time, party: { adult: 1 } };
-  return excursionOffer(cruise, departure, BOOKED_AT);
+  const utcOffsets = [{ from: '', minutes: offsetMinutesOf(timeIn(city, when)) }];
+  return excursionOffer({ ...cruise, utcOffsets }, departure, BOOKED_AT);
 }
 
 /** Reviewed by Asha, and waiting to be paid for. */
@@ -116,7 +155,11 @@ export function withPaymentBegun(hold) {
 }
 
 export function withPayment(hold) {
-  const intent = { status: 'succeeded', intentRef: 'intent', card: { brand: 'Visa', last4: '4242' } };
+  const intent = {
+    status: 'succeeded',
+    intentRef: 'intent',
+    card: { brand: 'Visa', last4: '4242' },
+  };
   return recordIntent(withPaymentBegun(hold), `${hold.id}_p1`, intent, BOOKED_AT);
 }
 
@@ -124,7 +167,11 @@ export function withPayment(hold) {
 export function aBooking(id, offer, fields = {}) {
   const pnr = offer.mode === 'package' ? 'K7QD-3MXP' : 'X4T9LB';
   const reservation = { revision: 0, supplierRef: pnr, pnr };
-  return { ...confirmOrder(withPayment(aHold(id, offer)), reservation, BOOKED_AT), tripId: 'goa', ...fields };
+  return {
+    ...confirmOrder(withPayment(aHold(id, offer)), reservation, BOOKED_AT),
+    tripId: 'goa',
+    ...fields,
+  };
 }
 
 export const aTrip = (fields = {}) => ({
@@ -141,4 +188,7 @@ export const aTrip = (fields = {}) => ({
 export const FLIGHT = aBooking('flight', flightOffer(OUT, BACK));
 export const STAY = aBooking('stay', stayOffer('Goa', '10', '15'), { pnr: 'H-552190' });
 export const CRUISE = aBooking('cruise', cruiseOffer('11 17:30'));
-export const BUS = aBooking('bus', busOffer('Mumbai', '20 21:30', 'Goa', '21 08:15'), { tripId: 'coast', pnr: 'B-90417' });
+export const BUS = aBooking('bus', busOffer('Mumbai', '20 21:30', 'Goa', '21 08:15'), {
+  tripId: 'coast',
+  pnr: 'B-90417',
+});

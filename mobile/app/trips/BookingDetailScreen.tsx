@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { canCancel } from '@/domain/booking/state';
 import { waitOf } from '@/domain/trips/standing';
 import { PolicyTerms } from '@/mobile/components/checkout/PolicyTerms';
+import { RateExcursion } from '@/mobile/components/excursions/RateExcursion';
 import { Screen } from '@/mobile/components/Screen';
 import { Section } from '@/mobile/components/Section';
 import { BookedTravelers } from '@/mobile/components/trips/booking/BookedTravelers';
@@ -19,6 +20,7 @@ import { LastUpdated } from '@/mobile/components/trips/LastUpdated';
 import { NotFoundScreen } from '@/mobile/components/trips/NotFoundScreen';
 import { OfferSummary } from '@/mobile/components/trips/OfferSummary';
 import { strings } from '@/mobile/constants/strings';
+import { useJumpToManage } from '@/mobile/hooks/trips/useJumpToManage';
 import { useSavedBooking } from '@/mobile/hooks/trips/useSavedBooking';
 import { useTripClock } from '@/mobile/hooks/trips/useTripClock';
 import { syncTrips } from '@/mobile/store/tripSync';
@@ -29,6 +31,7 @@ const { sections } = strings.trips;
 export function BookingDetailScreen({ route }: StaticScreenProps<BookingDetailParams>) {
   const now = useTripClock();
   const booking = useSavedBooking(route.params.bookingId);
+  const scrollRef = useJumpToManage(!!booking);
   if (!booking) return <NotFoundScreen kind="noBooking" />;
 
   const wait = waitOf(booking, now);
@@ -36,6 +39,7 @@ export function BookingDetailScreen({ route }: StaticScreenProps<BookingDetailPa
     // A change or a cancellation starts the screen again from the top, where it shows.
     <Screen
       key={`${booking.id}-${booking.sequence}`}
+      scrollRef={scrollRef}
       onRefresh={syncTrips}
       footer={wait && <PendingOrderBar booking={booking} wait={wait} />}
     >
@@ -45,6 +49,7 @@ export function BookingDetailScreen({ route }: StaticScreenProps<BookingDetailPa
       <Ticket booking={booking} now={now} />
       <QuickActions booking={booking} />
       <Refunds booking={booking} />
+      <RateExcursion booking={booking} />
       <CheckIns booking={booking} now={now} />
       <OnTheDay booking={booking} />
       <Section title={sections.itinerary}>

@@ -1,7 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { timelineOf } from '@/domain/trips/timeline';
+import { daysBehind, timelineOf } from '@/domain/trips/timeline';
 import { ActionBar } from '@/mobile/components/ActionBar';
+import { Button } from '@/mobile/components/Button';
 import { Notice } from '@/mobile/components/Notice';
 import { Screen } from '@/mobile/components/Screen';
 import { NotFoundScreen } from '@/mobile/components/trips/NotFoundScreen';
@@ -20,10 +22,13 @@ const words = strings.trips.timeline;
 export function TripScreen({ route }: StaticScreenProps<TripParams>) {
   const navigation = useNavigation();
   const scrollProps = useScrollProps(syncTrips);
+  const [showsEarlier, showEarlier] = useState(false);
   const now = useTripClock();
   const trip = useTrip(route.params.tripId, now);
   if (!trip) return <NotFoundScreen kind="noTrip" />;
 
+  const days = timelineOf(trip.bookings, now);
+  const hidden = showsEarlier ? 0 : daysBehind(days, now);
   return (
     <Screen
       scroll={false}
@@ -37,10 +42,23 @@ export function TripScreen({ route }: StaticScreenProps<TripParams>) {
     >
       <FlatList
         {...scrollProps}
-        data={timelineOf(trip.bookings, now)}
+        data={days.slice(hidden)}
         keyExtractor={({ entries }) => entries[0].key}
         renderItem={({ item }) => <TimelineDay day={item} now={now} />}
-        ListHeaderComponent={<TripHeading trip={trip} now={now} />}
+        ListHeaderComponent={
+          <>
+            <TripHeading trip={trip} now={now} />
+            {hidden > 0 && (
+              <Button
+                compact
+                variant="secondary"
+                icon="chevron-up"
+                label={words.showEarlier}
+                onPress={() => showEarlier(true)}
+              />
+            )}
+          </>
+        }
         ListEmptyComponent={<Notice message={words.nothingPlanned} />}
         ListFooterComponent={<TripBookings trip={trip} now={now} />}
       />

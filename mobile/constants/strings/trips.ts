@@ -94,17 +94,19 @@ export const trips = {
     by: (clock: string) => `By ${clock}`,
     boardAt: (place: string) => `Board at ${place}`,
     meetAt: (place: string) => `Meet at ${place}`,
-    pickupFrom: (place: string) => `Pickup from ${place}`,
+    pickupFrom: (place: string, clock?: string | null) =>
+      clock ? `Pickup at ${clock} from ${place}` : `Pickup from ${place}`,
   },
   timeline: {
     day: (n: number) => `Day ${n}`,
     dayRange: (first: number, last: number) => `Days ${first}–${last}`,
+    showEarlier: 'Show earlier days',
     beforeYouGo: 'Before you go',
     localTimes: 'Times are local to each place.',
-    checkInOpens: (clock: string) => `Check-in opens at ${clock}`,
+    checkInOpens: (time: string) => `Check-in opens ${time}`,
     checkInOpen: 'Check-in is open',
     checkInFor: (city: string, closes: string) => `Flight to ${city}, until ${closes}`,
-    freeCancellation: (clock: string) => `Free cancellation ends at ${clock}`,
+    freeCancellation: (time: string) => `Free cancellation ends ${time}`,
     free: (days: number, city: string) =>
       days === 1 ? `A free day in ${city}` : `${days} free days in ${city}`,
     nothingPlanned: 'Nothing in this trip is going ahead. Open a booking to follow its refund.',

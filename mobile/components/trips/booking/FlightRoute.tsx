@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { arrivalOf, departureOf, type FlightStop, type Journey } from '@/domain/flights/offer';
-import { formatElapsed, formatTime } from '@/domain/timeWords';
+import { formatTime } from '@/domain/timeWords';
 import { space } from '@/mobile/constants/scales';
+import { strings } from '@/mobile/constants/strings';
 import { themedStyles } from '@/mobile/hooks/useTheme';
 import { Icon } from '../../Icon';
 import { Column, Row } from '../../Layout';
@@ -31,7 +32,7 @@ export function FlightRoute({ journey }: { journey: Journey }) {
           <View style={styles.line} />
         </Row>
         <Text variant="small" tone="quiet" center>
-          {formatElapsed(from.at, to.at)}
+          {strings.trips.offer.stops(journey.segments.length - 1)}
         </Text>
       </Column>
       <End stop={to} align="flex-end" />

@@ -1,5 +1,6 @@
 import type { Booking } from '@/domain/booking/booking';
 import { isLive } from '@/domain/booking/state';
+import { formatPhone } from '@/domain/phone';
 import type { Point } from '@/domain/places/distance';
 import { formatTime } from '@/domain/timeWords';
 import { strings } from '@/mobile/constants/strings';
@@ -27,7 +28,7 @@ const place = (title: string, detail: string, where: Point | string): Line => ({
 const call = (name: string, number: string): Line => ({
   icon: 'call',
   title: words.call(name),
-  detail: number,
+  detail: formatPhone(number),
   link: `tel:${number.replace(/[^+\d]/g, '')}`,
 });
 

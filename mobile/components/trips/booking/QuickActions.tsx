@@ -22,7 +22,9 @@ function Tile({ icon, label, spoken = label, onPress }: TileProps) {
   return (
     <Card aria-label={spoken} onPress={onPress} style={styles.tile}>
       <Icon name={icon} tone="action" />
-      <Text variant="smallStrong">{label}</Text>
+      <Text variant="smallStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
     </Card>
   );
 }
@@ -38,7 +40,7 @@ export function QuickActions({ booking }: { booking: Booking }) {
 
   const html = () => bookingSummaryHtml(booking, tripName);
   return (
-    <Row wrap align="stretch">
+    <Row align="stretch">
       {tripId !== null && (
         <Tile
           icon="share-social-outline"
@@ -71,8 +73,7 @@ export function QuickActions({ booking }: { booking: Booking }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minWidth: '22%',
+    flex: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 0,

@@ -7,7 +7,7 @@ import type { Instant } from '@/domain/time';
 import { standingOf } from '@/domain/trips/standing';
 import { radius, space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
-import { dotted, formatWhen } from '@/mobile/utils/tripWords';
+import { describeOffer, dotted, formatWhen } from '@/mobile/utils/tripWords';
 import { Card } from '../../Card';
 import { Icon } from '../../Icon';
 import { Column, Row } from '../../Layout';
@@ -65,7 +65,12 @@ export function Ticket({ booking, now }: { booking: Booking; now: Instant }) {
           <Text variant="title" role="heading">
             {outlineOf(details).title}
           </Text>
-          {details.mode !== 'flight' && <Text variant="figureBody">{formatWhen(details)}</Text>}
+          {details.mode !== 'flight' && (
+            <>
+              <Text variant="figureBody">{formatWhen(details)}</Text>
+              <Text variant="smallStrong">{describeOffer(details)}</Text>
+            </>
+          )}
           {lead && (
             <Text variant="small" tone="second">
               {words.party(fullName(lead), others.length)}

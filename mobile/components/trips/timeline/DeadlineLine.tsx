@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { outlineOf } from '@/domain/booking/offer';
-import { clockOf, instantOf, type Instant } from '@/domain/time';
+import { instantOf, type Instant } from '@/domain/time';
 import { formatTime } from '@/domain/timeWords';
 import type { Deadline } from '@/domain/trips/timeline';
 import { radius, TOUCH_TARGET } from '@/mobile/constants/scales';
@@ -13,10 +13,13 @@ const words = strings.trips.timeline;
 function wordingOf(deadline: Deadline, now: Instant) {
   const { at, booking } = deadline;
   if (deadline.kind === 'free_cancellation') {
-    return { title: words.freeCancellation(clockOf(at)), detail: outlineOf(booking.details).title };
+    return {
+      title: words.freeCancellation(formatTime(at)),
+      detail: outlineOf(booking.details).title,
+    };
   }
   return {
-    title: now < instantOf(at) ? words.checkInOpens(clockOf(at)) : words.checkInOpen,
+    title: now < instantOf(at) ? words.checkInOpens(formatTime(at)) : words.checkInOpen,
     detail: words.checkInFor(deadline.checkIn.to.city, formatTime(deadline.closes)),
   };
 }

@@ -27,11 +27,16 @@ export function EventCard({ event }: { event: TripEvent }) {
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       style={{ gap: space.xs }}
     >
+      {connectsFrom && (
+        <IconLine icon="time-outline">
+          {offer.layover(formatElapsed(connectsFrom, at), item.from.city)}
+        </IconLine>
+      )}
       <Text variant="label">{captionOf(event)}</Text>
       {item.mode === 'hotel' ? (
         <Text variant="figure">{words[kind === 'hotel_in' ? 'from' : 'by'](clockOf(at))}</Text>
       ) : (
-        <ClockSpan start={at} end={item.end} />
+        <ClockSpan start={item.start} end={item.end} />
       )}
       <Text variant="strong">{item.title}</Text>
       {item.to && (
@@ -39,11 +44,6 @@ export function EventCard({ event }: { event: TripEvent }) {
       )}
       {kind !== 'hotel_out' && <IconLine icon="location-outline">{whereToBe(event)}</IconLine>}
       {item.to && <IconLine icon="flag-outline">{describeSpot(item.to)}</IconLine>}
-      {connectsFrom && (
-        <IconLine icon="time-outline">
-          {offer.layover(formatElapsed(connectsFrom, at), item.from.city)}
-        </IconLine>
-      )}
     </Card>
   );
 }

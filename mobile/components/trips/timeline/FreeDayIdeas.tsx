@@ -3,12 +3,15 @@ import { formatDate, formatDay } from '@/domain/timeWords';
 import type { FreeDays } from '@/domain/trips/timeline';
 import { space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
+import { useSavedBookings } from '@/mobile/hooks/trips/useSavedBookings';
 import { useOnline } from '@/mobile/hooks/useOnline';
 import { Chip, ChipRow } from '../../Chip';
+import { FreeDaySuggestions } from '../../excursions/FreeDaySuggestions';
 import { Column } from '../../Layout';
 import { Text } from '../../Text';
 
 export function FreeDayIdeas({ free: { dates, near } }: { free: FreeDays }) {
+  const bookings = useSavedBookings();
   const online = useOnline();
   const [picked, pick] = useState(dates[0]);
   const date = dates.includes(picked) ? picked : dates[0];
@@ -29,6 +32,7 @@ export function FreeDayIdeas({ free: { dates, near } }: { free: FreeDays }) {
           ))}
         </ChipRow>
       )}
+      <FreeDaySuggestions near={near} date={date} bookings={bookings} />
     </Column>
   );
 }

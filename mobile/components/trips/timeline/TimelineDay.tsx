@@ -1,4 +1,4 @@
-import type { Instant } from '@/domain/time';
+import { daysBetween, type Instant } from '@/domain/time';
 import type { TimelineDay as Day, TimelineEntry } from '@/domain/trips/timeline';
 import type { Tone } from '@/mobile/constants/palettes';
 import { space } from '@/mobile/constants/scales';
@@ -40,21 +40,20 @@ function Entry({ entry, now }: { entry: TimelineEntry; now: Instant }) {
   );
 }
 
-function numbering(number: number | null, length: number) {
+function numbering(number: number | null, more: number) {
   if (number === null) return words.beforeYouGo;
-  return length > 1 ? words.dayRange(number, number + length - 1) : words.day(number);
+  return more ? words.dayRange(number, number + more) : words.day(number);
 }
 
 export function TimelineDay({ day, now }: { day: Day; now: Instant }) {
-  const { date, number, isToday, entries } = day;
-  const dates = entries.find((entry) => entry.kind === 'free')?.dates ?? [date];
+  const { date, lastDate, number, isToday, entries } = day;
   return (
     <Column style={{ paddingBottom: space.sm }}>
       <Row wrap>
         <Text variant="heading" role="heading">
-          {formatSpan(date, dates.at(-1) ?? date, 'd MMM')}
+          {formatSpan(date, lastDate, 'd MMM')}
         </Text>
-        <Text variant="label">{numbering(number, dates.length)}</Text>
+        <Text variant="label">{numbering(number, daysBetween(date, lastDate))}</Text>
         {isToday && <Tag label={strings.trips.today} tone="gold" />}
       </Row>
       <Column gap={0}>
