@@ -132,7 +132,9 @@ service cloud.firestore {
     }
 
     match /travelerProfiles/{id} {
-      allow read, delete: if ownsIt();
+      allow read: if ownsIt();
+      // A delete whose answer was lost is sent again, and then finds nothing.
+      allow delete: if request.auth != null && (resource == null || ownsIt());
       allow create, update: if (resource == null || ownsIt())
         && staysOwn(id)
         && hasExactly(after(), [

@@ -7,7 +7,7 @@ import { CannotStart } from './lifetime';
 import type { Stack } from './stack';
 
 export function findOnPath(program: string): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   return folders.map((folder) => join(folder, program)).find(existsSync);
 }
 

@@ -138,6 +138,11 @@ describe('a saved traveler', () => {
     expect(await whoCan((db) => db.doc(path).delete())).toEqual(['owner']);
   });
 
+  test('can be deleted again when the first answer was lost', async () => {
+    const remove = (db) => db.doc(path).delete();
+    expect([await can('owner', remove), await can('owner', remove)]).toEqual([true, true]);
+  });
+
   test('can be neither given away nor taken over', async () => {
     expect(await whoCan(change({ userId: 'other' }))).toEqual([]);
   });

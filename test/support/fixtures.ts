@@ -22,6 +22,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures, { backend: Backend }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
   backend: [({}, provide) => provide(connectToBackend()), { scope: 'worker' }],
 
   signedIn: ({ page, backend }, provide) =>
