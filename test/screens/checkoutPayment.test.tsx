@@ -70,7 +70,9 @@ test('a fare that rose is not charged until the traveler accepts it', async () =
   const { seller, user, providerPage, pay } = await atPayment();
   seller.editOrder({ totalPaise: 120_000 });
   await pay();
-  await screen.findByText(/It was ₹1,000 and is now ₹1,200/);
+  expect(await screen.findByLabelText('Before you pay')).toHaveTextContent(
+    /Old price₹1,000New price₹1,200/,
+  );
   await user.press(await findButton('Not now'));
   const accept = await findButton('Accept and pay');
   expect(providerPage).not.toHaveBeenCalled();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { Refusal } from '@/domain/refusal';
 import { recordServerTime } from '@/mobile/services/clock';
@@ -14,7 +14,10 @@ const NEWCOMER = { users: [{ ...TRAVELER, name: '', email: null }], travelerProf
 const running = (deal) => aDeal({ validFrom: inDays(-1), validTo: inDays(9), ...deal });
 const aWalkFor = (party, excursion) =>
   aWalkOffer(Date.now(), { date: inDays(30), party }, excursion);
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+async function fill(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
 const reviewSent = async (seller) => {
   await findButton('Pay now');
   return seller.sent('checkout.review').at(-1).review;

@@ -19,6 +19,7 @@ import { serverNow } from '@/mobile/services/clock';
 
 import { ChangeDetails } from './ChangeDetails';
 import { HoldCountdown } from './HoldCountdown';
+import { NewPriceSheet } from './NewPriceSheet';
 import { OrderLine } from './OrderLine';
 import { PaymentMethods } from './PaymentMethods';
 import { PriceBreakdown } from './PriceBreakdown';
@@ -88,6 +89,9 @@ export function PaymentForm(props: Props) {
             <PriceBreakdown price={order} offer={order.details} />
           </Section>
         </>
+      )}
+      {paying.priceChange && (
+        <NewPriceSheet {...paying.priceChange} onAccept={() => paying.pay(way)} />
       )}
     </Screen>
   );

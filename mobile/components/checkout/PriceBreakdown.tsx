@@ -10,6 +10,7 @@ import { Divider } from '@/mobile/components/Divider';
 import { Text } from '@/mobile/components/Text';
 import { ValueRow } from '@/mobile/components/ValueRow';
 import { strings } from '@/mobile/constants/strings';
+import { dotted } from '@/mobile/utils/tripWords';
 
 const words = strings.checkout.price;
 
@@ -57,7 +58,7 @@ export function PriceBreakdown({ price, offer, children }: Props) {
         <ValueRow
           mono
           tone="gold"
-          label={price.deal.title}
+          label={dotted(price.deal.title, price.deal.code)}
           value={formatRupees(-price.discountPaise)}
         />
       )}

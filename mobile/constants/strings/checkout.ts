@@ -71,8 +71,8 @@ export const checkout = {
       down: 'The price has come down',
       was: 'Old price',
       now: 'New price',
-      question: (was: string, now: string) =>
-        `It was ${was} and is now ${now}. You have not been charged.`,
+      title: 'Before you pay',
+      rechecked: 'We always check the price once more. You have not been charged.',
       accept: 'Accept new price',
       decline: 'Not now',
     },

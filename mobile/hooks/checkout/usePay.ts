@@ -3,30 +3,17 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Booking } from '@/domain/booking/booking';
 import { openPayment } from '@/domain/booking/state';
-import type { InputOf, PayResult } from '@/domain/contract';
-import { formatRupees } from '@/domain/money';
+import type { InputOf } from '@/domain/contract';
 import { isRefusal } from '@/domain/refusal';
-import { strings } from '@/mobile/constants/strings';
 import { usePhone } from '@/mobile/hooks/usePhone';
 import { callServer } from '@/mobile/services/server';
 import { useCheckoutStore } from '@/mobile/store/checkout';
 import { recheckBooking, recordBooking } from '@/mobile/store/checkoutBooking';
-import { askToConfirm } from '@/mobile/store/question';
 
 import { useCheckoutExits } from './useCheckoutExits';
 import { useSingleMutation } from './useSingleMutation';
 
 export type WayToPay = Pick<InputOf<'checkout', 'pay'>, 'method' | 'savedMethodId' | 'saveCard'>;
-
-function acceptsNewPrice(oldPaise: number, newPaise: number) {
-  const words = strings.checkout.price.moved;
-  return askToConfirm({
-    title: newPaise > oldPaise ? words.up : words.down,
-    message: words.question(formatRupees(oldPaise), formatRupees(newPaise)),
-    confirmLabel: words.accept,
-    cancelLabel: words.decline,
-  });
-}
 
 /** Pays for the booking's open order, or confirms a change that costs nothing more. */
 export function usePay(booking: Booking) {
@@ -35,33 +22,26 @@ export function usePay(booking: Booking) {
   const { paymentBrowser } = usePhone();
   const { soldOut } = useCheckoutExits();
 
-  async function attempt(way: WayToPay, acceptedTotalPaise: number): Promise<PayResult> {
+  async function attempt(way: WayToPay) {
     // Noted first, because a saved card can be charged without the answer ever arriving.
     void useCheckoutStore.setState({ payingId: bookingId });
     const result = await callServer('checkout', 'pay', {
       ...way,
       bookingId,
-      acceptedTotalPaise,
+      acceptedTotalPaise: (booking.change ?? booking).totalPaise,
       requestId: randomUUID(),
     });
     recordBooking(result.booking);
-    if (!navigation.isFocused()) return result;
-
-    if (result.outcome === 'needs_action') {
+    if (result.outcome === 'needs_action' && navigation.isFocused()) {
       await paymentBrowser.open(result.url);
       await recheckBooking(bookingId);
-    }
-    // For a change, the screen shows the new amount to pay or get back, which matters more.
-    if (result.outcome === 'price_changed' && !booking.change) {
-      const { oldTotalPaise, newTotalPaise } = result;
-      if (await acceptsNewPrice(oldTotalPaise, newTotalPaise)) return attempt(way, newTotalPaise);
     }
     return result;
   }
 
   const { mutate, data, error, isPending } = useSingleMutation({
     mutationKey: ['checkout', 'pay', bookingId],
-    mutationFn: (way: WayToPay) => attempt(way, (booking.change ?? booking).totalPaise),
+    mutationFn: attempt,
     onError: (failure) =>
       isRefusal(failure, 'unavailable') ? soldOut(booking.mode) : recheckBooking(bookingId),
   });
