@@ -62,6 +62,16 @@ const savedCardLine = ({ brand, last4 }: Card) =>
     <h2>${brand} •••• ${last4}</h2>
   </div>`;
 
+// A plain post from a frame would add an entry to the history of the app around it.
+const SUBMIT_IN_PLACE = html`<script>
+  document.addEventListener('submit', async (event) => {
+    event.preventDefault();
+    const body = new URLSearchParams(new FormData(event.target, event.submitter));
+    await fetch(location.href, { method: 'POST', body });
+    location.reload();
+  });
+</script>`;
+
 export const payPage = (request: IntentRequest, savedCard?: Card) =>
   page(
     PROVIDER,
@@ -76,7 +86,8 @@ export const payPage = (request: IntentRequest, savedCard?: Card) =>
           <button name="outcome" value="late">Succeed late</button>
           <button name="outcome" value="twice">Call back twice</button>
         </div>
-      </form>`,
+      </form>
+      ${SUBMIT_IN_PLACE}`,
   );
 
 const HEADLINES: Record<Intent['status'], string> = {

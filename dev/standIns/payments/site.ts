@@ -33,17 +33,21 @@ export function paymentSite(state: PaymentState, bank: Bank, callBack: (key: str
     if (outcome === 'twice') callBack(key);
   }
 
-  return new Hono().on(['GET', 'POST'], '/:key', async (c) => {
-    const key = c.req.param('key');
-    const form = new URLSearchParams(await c.req.text());
-    const outcome = form.get('outcome');
-    if (outcome) submit(key, outcome, cardTypedIn(form));
-
-    const { request, intent } = state.intents[key] ?? {};
-    if (!request || !intent) return c.notFound();
-    if (intent.status !== 'requires_action') {
-      return c.html(outcomePage(request, intent, outcome !== 'hang'));
-    }
-    return c.html(payPage(request, state.cards[request.savedCardRef ?? '']?.card));
-  });
+  return new Hono()
+    .get('/:key', (c) => {
+      const { request, intent, answer } = state.intents[c.req.param('key')] ?? {};
+      if (!request || !intent) return c.notFound();
+      if (intent.status === 'requires_action') {
+        return c.html(payPage(request, state.cards[request.savedCardRef ?? '']?.card));
+      }
+      const hangs = answer?.approves === false;
+      return c.html(outcomePage(request, intent, !hangs));
+    })
+    .post('/:key', async (c) => {
+      const form = new URLSearchParams(await c.req.text());
+      const outcome = form.get('outcome');
+      if (!outcome) return c.text('Name an outcome.', 400);
+      submit(c.req.param('key'), outcome, cardTypedIn(form));
+      return c.body(null, 204);
+    });
 }
