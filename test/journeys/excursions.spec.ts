@@ -50,8 +50,10 @@ test('the discounted price on a card is the price at every step, and the amount 
   signedIn,
 }) => {
   const { uid } = await signedIn({ profile: true, card: true });
-  await page.goto(`/excursions?destinationId=GOI&date=${inDays(40)}`);
-  const card = cards(page).filter({ hasText: CRUISE });
+  await page.goto(`/excursions?destinationId=COK&date=${inDays(40)}`);
+  await button(page, 'Sort by: Most popular').click();
+  await page.getByRole('radio', { name: 'Lowest price' }).click();
+  const card = cards(page).filter({ hasText: 'Kathakali' });
   await expect(card).toContainText('% off');
   const price = await card.getByTestId('price').innerText();
 

@@ -23,8 +23,11 @@ export function EnquiryFields({ control, nights }: { control: EnquiryControl; ni
   const budget = parseRupees(useWatch({ control, name: 'budgetPaise' }) ?? '');
 
   function pickStart(date: PlainDate) {
+    const suggestedEnd = (from: PlainDate) => (from && nights ? plusDays(from, nights) : '');
+    const keepsEnd =
+      end.value && end.value >= date && end.value !== suggestedEnd(start.field.value);
+    if (!keepsEnd) end.onChange(suggestedEnd(date));
     start.field.onChange(date);
-    if (!end.value || end.value < date) end.onChange(nights ? plusDays(date, nights) : '');
   }
 
   return (

@@ -82,7 +82,7 @@ export function CategoryScene({ category }: { category: Category }) {
       style={StyleSheet.absoluteFill}
     >
       <Rect width={160} height={100} fill={sky} />
-      <Circle cx={122} cy={30} r={11} fill="#FFF6DC" />
+      <Circle cx={28} cy={28} r={11} fill="#FFF6DC" />
       {layers.map(([fill, path]) => (
         <Path key={path} d={path} fill={fill} />
       ))}

@@ -36,6 +36,7 @@ export function FreeDaySuggestions(day: FreeDay) {
               category={card.category}
               title={card.title}
               detail={[start.time, formatMinutes(card.durationMinutes), cost].join(' · ')}
+              trailing={null}
               onPress={() => open(listed, true)}
             />
           );

@@ -193,7 +193,7 @@ export const excursions = {
       return from ? `Age ${from}–${to}` : `Under ${to + 1}`;
     },
     free: 'Free',
-    each: (price: string) => `${price} + tax`,
+    each: (price: string) => `${price}\u00a0+\u00a0tax`,
     onLap: 'takes no place',
     partyRange: (least: number, most: number) =>
       least > 1 ? `For ${least} to ${most} travelers.` : `For up to ${count(most, 'traveler')}.`,

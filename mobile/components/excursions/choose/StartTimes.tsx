@@ -56,7 +56,7 @@ export function StartTimes({ excursion, choice, booked, onPick }: Props) {
                 </Text>
                 {chosen && <Icon name="checkmark-circle" tone="action" size={18} />}
               </Row>
-              <Text variant="small" tone={each.scarce ? 'warning' : 'second'}>
+              <Text variant="small" tone={each.scarce && !chosen ? 'warning' : 'second'}>
                 {each.at === booked ? words.yours : places}
               </Text>
             </Touchable>
