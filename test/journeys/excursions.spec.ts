@@ -75,6 +75,7 @@ test('the discounted price on a card is the price at every step, and the amount 
 
 test('a guest searches with typos, filters, comes back to the same spot and saves a favourite', async ({
   page,
+  backend,
   signInOnScreen,
 }) => {
   await page.goto('/holidays');
@@ -99,10 +100,9 @@ test('a guest searches with typos, filters, comes back to the same spot and save
   const spot = await third.boundingBox();
 
   await third.click();
-  await button(page, /^Save /)
-    .last()
-    .click();
-  await signInOnScreen();
+  await expect(button(page, 'Book')).toBeVisible();
+  await button(page, /^Save /).click();
+  const { uid } = await signInOnScreen();
   const heart = await button(page, /^Remove .* from saved$/).getAttribute('aria-label');
   await button(page, 'Back').click();
   await expect(page.getByRole('checkbox', { name: 'Free cancellation' })).toBeChecked();
@@ -113,6 +113,9 @@ test('a guest searches with typos, filters, comes back to the same spot and save
   await page.getByRole('tab', { name: 'Saved' }).click();
   await expect(cards(page)).toHaveCount(1);
   await expect(button(page, heart)).toBeVisible();
+  await expect
+    .poll(async () => (await backend.db.doc(`users/${uid}`).get()).get('savedExcursions'))
+    .toHaveLength(1);
 });
 
 test('a couple move their cruise to the later sailing', async ({ page, backend, signedIn }) => {
