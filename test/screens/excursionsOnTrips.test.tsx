@@ -37,6 +37,7 @@ test('a free day suggests an excursion that opens on that day, and nothing while
     bookings: [STAY],
     ...catalogueOf({ excursions: [farm] }),
   });
+  await user.press(await screen.findByRole('radio', { name: 'Fri 12 Feb' }));
   await button('Spice farm');
   await setOnline(false);
   expect(screen.queryByText('Spice farm')).toBeNull();
