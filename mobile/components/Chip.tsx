@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { tinted, type Accent } from '@/mobile/constants/palettes';
 import { radius, space, TOUCH_TARGET } from '@/mobile/constants/scales';
 import { themedStyles, usePalette } from '@/mobile/hooks/useTheme';
@@ -52,12 +52,7 @@ export function Chip({
 /** Chips on one line that scrolls to the screen's edges, or on several with `wrap`. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
   const styles = useStyles();
-  if (wrap)
-    return (
-      <Row wrap style={styles.wrapped}>
-        {children}
-      </Row>
-    );
+  if (wrap) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -90,7 +85,7 @@ const useStyles = themedStyles((palette) => ({
   },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
-  wrapped: { rowGap: 0 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.screen },
   line: { gap: space.sm, paddingHorizontal: space.screen },
 }));

@@ -41,8 +41,8 @@ export const palettes: Record<Scheme, Palette> = {
   },
 };
 
-/** The fill (9%) and border (33%) of a tag, notice or selected item in this colour. */
+/** The fill and border of a tag, notice or selected item. Past 8%, its text falls below 4.5:1. */
 export const tinted = (color: string) => ({
-  backgroundColor: `${color}17`,
+  backgroundColor: `${color}14`,
   borderColor: `${color}54`,
 });

@@ -23,8 +23,7 @@ export function CodeStep({ sent }: { sent: SentCode }) {
         mono
         autoFocus
         inputMode="numeric"
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        autoComplete="one-time-code"
         selectTextOnFocus
         onChangeText={step.enterCode}
         onSubmitEditing={step.submit}
