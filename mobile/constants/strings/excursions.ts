@@ -170,7 +170,6 @@ export const excursions = {
     changeTitle: 'Change date or time',
     option: 'Option',
     kinds: { shared: 'Shared', private: 'Private' },
-    groupOf: (most: number) => `group of up to ${most}`,
     date: 'Date',
     dateNote: (travelers: number) => `Total for ${travelers}, with taxes  ·  * few places left`,
     fewMark: '*',
