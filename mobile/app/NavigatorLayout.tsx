@@ -1,20 +1,16 @@
-import { useLinkTo } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { QuestionDialog } from '@/mobile/components/QuestionDialog';
 import { useResumePayment } from '@/mobile/hooks/checkout/useResumePayment';
-import { usePhone } from '@/mobile/hooks/usePhone';
+import { useReminderLinks } from '@/mobile/hooks/useReminderLinks';
 import { useTripUpkeep } from '@/mobile/hooks/trips/useTripUpkeep';
 
 /** Lifts every screen, sheet and dialog above the keyboard, so that none has to by itself. */
 export function NavigatorLayout({ children }: { children: ReactNode }) {
-  const { reminders } = usePhone();
-  const linkTo = useLinkTo();
-
   useTripUpkeep();
   useResumePayment();
-  useEffect(() => reminders.onOpen(linkTo), [reminders, linkTo]);
+  useReminderLinks();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
