@@ -15,8 +15,8 @@ export interface Cluster<T> extends Point {
 
 const TILE_POINTS = 256;
 const PHONE_WIDTH_POINTS = 390;
-// The width of a pin with a price on it, so that neighbours do not cover each other.
-const PIN_POINTS = 64;
+// Pins nearer to each other than this could not be tapped apart.
+const PIN_POINTS = 52;
 const STREET_ZOOM = 20;
 // About 300 m: a single hotel opens on its own streets.
 const MIN_SPAN = 0.003;
@@ -57,7 +57,9 @@ export function clusterer<T extends Point & { id: string }>(points: readonly T[]
         const members =
           'member' in properties
             ? [properties.member]
-            : index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.member);
+            : index
+                .getLeaves(properties.cluster_id, Infinity)
+                .map((leaf) => leaf.properties.member);
         return { id: `${members[0]?.id}+${members.length}`, lat: pinLat, lng: pinLng, members };
       });
   };

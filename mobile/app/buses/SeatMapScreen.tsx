@@ -49,6 +49,7 @@ export function SeatMapScreen({ route: { params } }: StaticScreenProps<SeatMapPa
     </>
   );
 
+  // The sheet hides when the last pick is taken, and must not spring back with the next one.
   function tapSeat(seatNo: string) {
     setBoarding(false);
     choice.tapSeat(seatNo);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { arrivalOf, departureOf } from '@/domain/flights/offer';
 import { headCount } from '@/domain/flights/passengers';
 import type { FlightResult } from '@/domain/flights/results';
@@ -17,7 +16,7 @@ const words = strings.flights;
 
 type Props = { result: FlightResult; onSelect: (result: FlightResult) => void };
 
-export const FlightCard = memo(function FlightCard({ result, onSelect }: Props) {
+export function FlightCard({ result, onSelect }: Props) {
   const { offer, price } = result;
   const checkedKg = Math.min(...offer.journeys.map(({ baggage }) => baggage.checkedKg));
 
@@ -28,7 +27,7 @@ export const FlightCard = memo(function FlightCard({ result, onSelect }: Props) 
         const [from, to] = [departureOf(journey), arrivalOf(journey)];
         const stops = segments.slice(1).map((segment) => segment.from.code);
         return (
-          <Column key={from.at} gap={space.xs}>
+          <Column key={from.at}>
             <Row spread wrap gap={space.xs}>
               <Text variant="strong">
                 {[...new Set(segments.map(({ airlineName }) => airlineName))].join(', ')}
@@ -43,10 +42,10 @@ export const FlightCard = memo(function FlightCard({ result, onSelect }: Props) 
               to={{ at: to.at, name: to.code }}
               note={stops.length ? words.via(stops) : words.nonStop}
             />
+            <Divider />
           </Column>
         );
       })}
-      <Divider />
       <PriceTag price={price} note={words.totalFor(headCount(offer.passengers))}>
         {offer.roundTripSavingPaise > 0 && (
           <Tag
@@ -58,4 +57,4 @@ export const FlightCard = memo(function FlightCard({ result, onSelect }: Props) 
       </PriceTag>
     </Card>
   );
-});
+}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { formatRupees } from '@/domain/money';
 import { realDiscountPct, type Price } from '@/domain/pricing';
 import { space } from '@/mobile/constants/scales';
@@ -5,7 +6,6 @@ import { strings } from '@/mobile/constants/strings';
 import { Column, Row } from '../Layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
-import type { ReactNode } from 'react';
 
 const words = strings.home.price;
 
@@ -22,6 +22,7 @@ export function PriceTag({ price, note = words.withTaxes, children }: Props) {
   const { deal, discountPaise, totalPaise } = price;
   const pct = realDiscountPct(price);
   const before = formatRupees(totalPaise + discountPaise);
+  const [rupees, paise] = formatRupees(totalPaise).split('.');
   return (
     <Row align="flex-end">
       <Row wrap grow gap={space.xs}>
@@ -33,12 +34,13 @@ export function PriceTag({ price, note = words.withTaxes, children }: Props) {
       </Row>
       <Column gap={0} align="flex-end">
         {discountPaise > 0 && (
-          <Text variant="figureSmall" tone="quiet" struck>
+          <Text variant="figureSmall" tone="quiet" struck aria-hidden>
             {before}
           </Text>
         )}
         <Text variant="figureLarge" testID="price" maxFontSizeMultiplier={1.3}>
-          {formatRupees(totalPaise)}
+          {rupees}
+          {paise ? <Text variant="figureSmall">.{paise}</Text> : null}
         </Text>
         <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.3}>
           {note}

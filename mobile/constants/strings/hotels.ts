@@ -1,4 +1,5 @@
-const counted = (count: number, one: string) => `${count} ${one}${count === 1 ? '' : 's'}`;
+const counted = (count: number, one: string) =>
+  `${count.toLocaleString('en-IN')} ${one}${count === 1 ? '' : 's'}`;
 
 export const hotels = {
   title: 'Hotels',
