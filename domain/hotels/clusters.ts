@@ -15,8 +15,8 @@ export interface Cluster<T> extends Point {
 
 const TILE_POINTS = 256;
 const PHONE_WIDTH_POINTS = 390;
-// Pins nearer to each other than this could not be tapped apart.
-const PIN_POINTS = 52;
+// The width of a pin with a price on it, so that neighbours do not cover each other.
+const PIN_POINTS = 72;
 const STREET_ZOOM = 20;
 // About 300 m: a single hotel opens on its own streets.
 const MIN_SPAN = 0.003;

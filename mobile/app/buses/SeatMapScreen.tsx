@@ -1,16 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { decksOf } from '@/domain/buses/seats';
 import { formatRupees } from '@/domain/money';
 import { formatDate } from '@/domain/timeWords';
 import { ActionBar } from '@/mobile/components/ActionBar';
 import { BoardingPoints } from '@/mobile/components/buses/BoardingPoints';
 import { BusHeading } from '@/mobile/components/buses/BusHeading';
-import { DeckPlan } from '@/mobile/components/buses/DeckPlan';
+import { Decks } from '@/mobile/components/buses/Decks';
 import { SeatLegend } from '@/mobile/components/buses/SeatLegend';
 import { Card } from '@/mobile/components/Card';
-import { Row } from '@/mobile/components/Layout';
 import { Notice } from '@/mobile/components/Notice';
 import { QueryState } from '@/mobile/components/QueryState';
 import { Screen } from '@/mobile/components/Screen';
@@ -29,7 +26,6 @@ export function SeatMapScreen({ route: { params } }: StaticScreenProps<SeatMapPa
   const [boarding, setBoarding] = useState(false);
   const choice = useSeatChoice(params.busTripId, params.changeBookingId);
   const { query, changing, picked, lost, limit, hasSeats, boardingPoint, price } = choice;
-  const decks = decksOf(query.data?.seats ?? []);
 
   const total = price && {
     total: formatRupees(price.totalPaise),
@@ -70,17 +66,7 @@ export function SeatMapScreen({ route: { params } }: StaticScreenProps<SeatMapPa
               <BusHeading trip={trip} />
             </Card>
             <SeatLegend />
-            <Row wrap align="flex-start" style={styles.decks}>
-              {decks.map((deck) => (
-                <DeckPlan
-                  key={deck.name}
-                  deck={deck}
-                  named={decks.length > 1}
-                  picked={picked}
-                  onTap={tapSeat}
-                />
-              ))}
-            </Row>
+            <Decks seats={seats} picked={picked} onTap={tapSeat} />
             {seats.some(({ state }) => state === 'held') && (
               <Text variant="small" tone="second" center>
                 {words.heldNote}
@@ -112,5 +98,3 @@ export function SeatMapScreen({ route: { params } }: StaticScreenProps<SeatMapPa
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ decks: { justifyContent: 'center' } });

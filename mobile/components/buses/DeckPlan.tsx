@@ -1,16 +1,35 @@
 import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 import type { Deck, SeatNow } from '@/domain/buses/seats';
 import { radius, space, TOUCH_TARGET } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
-import { themedStyles } from '@/mobile/hooks/useTheme';
+import { themedStyles, usePalette } from '@/mobile/hooks/useTheme';
 import { Divider } from '../Divider';
-import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { SeatFace } from './SeatFace';
 
 const words = strings.buses.seatMap;
+
+function SteeringWheel() {
+  const { quiet } = usePalette();
+  return (
+    <Svg
+      aria-hidden
+      width={18}
+      height={18}
+      viewBox="0 0 20 20"
+      fill="none"
+      stroke={quiet}
+      strokeWidth={1.6}
+    >
+      <Circle cx={10} cy={10} r={9} />
+      <Circle cx={10} cy={10} r={2.5} />
+      <Path d="M1 9l6.5 1M19 9l-6.5 1M10 12.5V19" />
+    </Svg>
+  );
+}
 
 type Props = {
   deck: Deck;
@@ -56,7 +75,7 @@ export function DeckPlan({ deck: { name, rows }, named, picked, onTap }: Props) 
         <Text variant="label" tone="second" maxFontSizeMultiplier={1.3}>
           {named ? words.decks[name] : words.front}
         </Text>
-        <Icon name="chevron-up" tone="quiet" size={16} />
+        {name === 'lower' && <SteeringWheel />}
       </Row>
       <Divider />
       {rows.map((row, index) => (
@@ -88,7 +107,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   roomy: { padding: space.card },
-  front: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  front: { minHeight: 22, paddingHorizontal: space.sm, paddingTop: space.xs },
   rounded: { borderRadius: radius.input },
   seat: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   berth: { height: 68 },

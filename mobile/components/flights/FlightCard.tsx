@@ -22,6 +22,9 @@ export function FlightCard({ result, onSelect }: Props) {
 
   return (
     <Card testID="flight" onPress={() => onSelect(result)}>
+      {offer.roundTripSavingPaise > 0 && (
+        <Tag tone="good" label={words.roundTripSaving(formatRupees(offer.roundTripSavingPaise))} />
+      )}
       {offer.journeys.map((journey) => {
         const { segments } = journey;
         const [from, to] = [departureOf(journey), arrivalOf(journey)];
@@ -47,12 +50,6 @@ export function FlightCard({ result, onSelect }: Props) {
         );
       })}
       <PriceTag price={price} note={words.totalFor(headCount(offer.passengers))}>
-        {offer.roundTripSavingPaise > 0 && (
-          <Tag
-            tone="good"
-            label={words.roundTripSaving(formatRupees(offer.roundTripSavingPaise))}
-          />
-        )}
         <Tag label={words.checkedBag(checkedKg)} />
       </PriceTag>
     </Card>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { clockOf, type LocalTime } from '@/domain/time';
 import { formatDayShift, formatElapsed } from '@/domain/timeWords';
-import { radius, space } from '@/mobile/constants/scales';
+import { radius } from '@/mobile/constants/scales';
 import { themedStyles } from '@/mobile/hooks/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
@@ -28,8 +28,8 @@ export function JourneyLine({ from, to, icon, note }: Props) {
         <View style={styles.line} />
         <Text variant="figure">{clockOf(to.at)}</Text>
       </Row>
-      <Row align="flex-start" gap={space.xs}>
-        <Text variant="small" tone="second" grow>
+      <Row spread align="flex-start">
+        <Text variant="small" tone="second" grow={!!note} style={styles.shrinks}>
           {from.name}
         </Text>
         {note ? (
@@ -37,7 +37,7 @@ export function JourneyLine({ from, to, icon, note }: Props) {
             {note}
           </Text>
         ) : null}
-        <Text variant="small" tone="second" grow style={styles.arrival}>
+        <Text variant="small" tone="second" grow={!!note} style={styles.arrival}>
           {dayShift ? (
             <Text variant="smallStrong" tone="warning">
               {dayShift}{' '}
@@ -53,5 +53,5 @@ export function JourneyLine({ from, to, icon, note }: Props) {
 const useStyles = themedStyles((palette) => ({
   line: { flex: 1, height: 2, borderRadius: radius.pill, backgroundColor: palette.border },
   shrinks: { flexShrink: 1 },
-  arrival: { textAlign: 'right' },
+  arrival: { flexShrink: 1, textAlign: 'right' },
 }));

@@ -21,6 +21,7 @@ export const buses = {
   },
   seatMap: {
     title: 'Choose seats',
+    deck: 'Deck',
     decks: { lower: 'Lower deck', upper: 'Upper deck' },
     front: 'Front',
     states: { available: 'Available', held: 'Held', booked: 'Booked', picked: 'Yours' },

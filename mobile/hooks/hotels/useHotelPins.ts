@@ -47,12 +47,14 @@ export function useHotelPins(results: HotelResult[]) {
   });
 
   function onPinPress(pin: MapPin) {
-    const members = clusters.find(({ id }) => id === pin.id)?.members ?? [];
-    // Hotels in one building never come apart, so each tap picks the next of them.
-    const next = (members.findIndex(({ id }) => id === pickedId) + 1) % members.length;
-    setPickedId(members[next]?.id);
-    if (members.length < 2) return;
+    const members = clusters.find(({ id }) => id === pin.id)?.members;
+    if (!members) return;
     const closer = viewportAround(members);
+    if (members.length === 1 || clustersIn(closer).some(({ id }) => id === pin.id)) {
+      // Hotels in one building never come apart, so each tap picks the next of them.
+      const next = (members.findIndex(({ id }) => id === pickedId) + 1) % members.length;
+      return setPickedId(members[next]?.id);
+    }
     // The map moves only when its region changes, and this one may have been asked for before.
     const nudge = closer.latSpan === target.latSpan ? 1.001 : 1;
     setTarget({ ...closer, latSpan: closer.latSpan * nudge });
