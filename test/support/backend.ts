@@ -36,24 +36,28 @@ export function connectToBackend() {
     });
   }
 
+  const idTokenOf = async (uid: string) => (idTokens[uid] ??= (await sessionOf(uid)).idToken);
+  const urlOf = (functionName: string) => functionUrl(stack, functionName);
+
   /** Calls over HTTP as the app does, and throws the same `Refusal` that the app would see. */
-  async function call<A extends Area, N extends Action<A>>(
-    uid: string | null,
-    area: A,
-    action: N,
-    input: InputOf<A, N>,
-  ): Promise<ResultOf<A, N>> {
-    if (uid) idTokens[uid] ??= (await sessionOf(uid)).idToken;
-    const headers = uid ? { Authorization: `Bearer ${idTokens[uid]}` } : {};
-    const { result, error } = await postJson(
-      functionUrl(stack, area),
-      { data: { action, input } },
-      headers,
-    );
-    if (error?.details) throw new Refusal(error.details.reason, error.details.message);
-    if (error) throw new Error(`${area}.${action}: ${error.message}`);
-    return result.result;
-  }
+  const callerAt =
+    (addressOf: typeof urlOf) =>
+    async <A extends Area, N extends Action<A>>(
+      uid: string | null,
+      area: A,
+      action: N,
+      input: InputOf<A, N>,
+    ): Promise<ResultOf<A, N>> => {
+      const headers = uid ? { Authorization: `Bearer ${await idTokenOf(uid)}` } : {};
+      const { result, error } = await postJson(
+        addressOf(area),
+        { data: { action, input } },
+        headers,
+      );
+      if (error?.details) throw new Refusal(error.details.reason, error.details.message);
+      if (error) throw new Error(`${area}.${action}: ${error.message}`);
+      return result.result;
+    };
 
   return {
     ...accountMakers(server, bank),
@@ -61,9 +65,11 @@ export function connectToBackend() {
     db: server.db,
     bank,
     suppliers: remote<StandIns['suppliers']>(standIns, 'suppliers'),
-    call,
+    call: callerAt(urlOf),
+    callerAt,
+    idTokenOf,
     sessionOf,
-    urlOf: (functionName: string) => functionUrl(stack, functionName),
+    urlOf,
     /** Presses Approve on the provider's page at `url`, with no browser. */
     async approvePayment(url: string) {
       await fetch(url, { method: 'POST', body: 'outcome=approve' });
