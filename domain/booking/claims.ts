@@ -62,7 +62,9 @@ function moveOnDeparture(
     ),
   };
   if (!to) return without;
-  if (placesLeft(without, now) < places) throw new Refusal('unavailable');
+  // A departure first held while its capacity was being lowered still has the old figure.
+  const limit = from ? without.capacity : Math.min(without.capacity, capacity);
+  if (placesLeft({ ...without, capacity: limit }, now) < places) throw new Refusal('unavailable');
   const { expiresAt } = to;
   return expiresAt === null
     ? { ...without, sold: without.sold + places }

@@ -44,6 +44,8 @@ export function excursionOffer(
   }
   const problem = partyProblem(option, party);
   if (problem) throw new Refusal('invalid', problem);
+  const places = placesFor(option, party);
+  if (places > option.capacity) throw new Refusal('unavailable');
 
   return {
     mode: 'package',
@@ -60,7 +62,7 @@ export function excursionOffer(
       .map((ticket) => ({ ...ticket, count: party[ticket.id] ?? 0 }))
       .filter(({ count }) => count > 0),
     groupPricePaise: option.groupPricePaise,
-    places: placesFor(option, party),
+    places,
     capacity: option.capacity,
     optionName: option.name,
     image: excursion.images[0] ?? null,

@@ -85,3 +85,11 @@ test('what anyone can read of inventory names no traveler', async () => {
   expect(inventory).toHaveLength(2);
   expect(JSON.stringify(inventory)).not.toContain(asha.uid);
 });
+
+test('a departure first held just as its capacity is lowered sells no more than the new figure', async () => {
+  const { asha, ravi, put } = await openShop();
+  const held = await asha.review(await asha.hold(lastTwo));
+  await put('packages', anExcursion({ option: { capacity: 1 } }));
+  await expect(ravi.hold(aWalk())).rejects.toMatchObject({ reason: 'unavailable' });
+  await expect(asha.pay(held)).rejects.toMatchObject({ reason: 'unavailable' });
+});
