@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
+import { deployedFunctionsUrl, REGION } from '@/domain/region';
 import { createApp } from './app/createApp';
 import { phoneServices } from './services/phone';
 import { startPhoneAuth } from './services/phone/auth';
 
-const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
-const region = process.env.EXPO_PUBLIC_FUNCTIONS_REGION || 'asia-south1';
+const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID ?? '';
 
 const App = createApp({
   firebase: {
@@ -13,11 +13,10 @@ const App = createApp({
       apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
       appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
-    functions: region,
+    functions: REGION,
     firestore: {},
     sharePageUrl:
-      process.env.EXPO_PUBLIC_SHARE_PAGE_URL ||
-      `https://${region}-${projectId}.cloudfunctions.net/share`,
+      process.env.EXPO_PUBLIC_SHARE_PAGE_URL || `${deployedFunctionsUrl(projectId)}/share`,
     startAuth: startPhoneAuth,
   },
   phone: phoneServices,

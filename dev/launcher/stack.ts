@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { REGION } from '@/domain/region';
 import { type Ports, portsAt, PROJECT_ID } from '../ports';
 
 export const LOOPBACK = '127.0.0.1';
@@ -41,6 +42,6 @@ export function enterStack({ offset, address, ports }: Stack) {
 }
 
 export const functionUrl = ({ ports }: Stack, name: string) =>
-  `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/asia-south1/${name}`;
+  `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${REGION}/${name}`;
 
 export const standInsUrl = ({ ports }: Stack) => `http://${LOOPBACK}:${ports.standIns}`;

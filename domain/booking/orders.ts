@@ -33,7 +33,7 @@ export function newBooking(
   userId: string,
   choice: Choice,
   now: Instant,
-  calendarId = id,
+  calendarId: string,
 ): Booking {
   return {
     ...newOrder(choice, 0, now),

@@ -3,6 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { Area } from '@/domain/contract';
 import { isRefusal, type RefusalDetails, type RefusalReason } from '@/domain/refusal';
+import { REGION } from '@/domain/region';
 
 import { receiveWebhook } from './booking/webhook';
 import { dispatch } from './dispatch';
@@ -11,7 +12,7 @@ import type { Server } from './server';
 import { sweep } from './sweep';
 import { serveSharedTrip } from './trips/sharedTrip';
 
-const OPTIONS = { region: 'asia-south1', memory: '512MiB' } as const;
+const OPTIONS = { region: REGION, memory: '512MiB' } as const;
 
 const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   invalid: 'invalid-argument',

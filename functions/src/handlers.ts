@@ -2,7 +2,7 @@ import type { Area } from '@/domain/contract';
 
 import { removeCard } from './account/cards';
 import { deleteAccount } from './account/deletion';
-import { signInActions } from './account/signInActions';
+import { sendCode, verifyCode } from './account/signIn';
 import { cancel } from './booking/cancel';
 import { startChange } from './booking/change';
 import { markCheckedIn } from './booking/checkIn';
@@ -21,7 +21,7 @@ import { setRole } from './staff/roles';
 import { moveBooking } from './trips/placement';
 
 export const handlers: { [A in Area]: Handlers<A> } = {
-  account: { ...signInActions, removeCard, deleteAccount },
+  account: { sendCode, verifyCode, removeCard, deleteAccount },
   search: searchActions,
   checkout: {
     hold,

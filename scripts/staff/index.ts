@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { Refusal } from '@/domain/refusal';
+import { deployedFunctionsUrl } from '@/domain/region';
 
 import { adminCommands } from './adminCommands';
 import { bookingCommands } from './bookingCommands';
@@ -15,7 +16,7 @@ const commands = new Map<string, Command>(
       takes: ['PHONE', 'PROJECT_ID', 'API_KEY'],
       does: 'Sign in to a deployed project with a code sent to your phone',
       async run(_, phone, projectId, apiKey) {
-        const functionsUrl = `https://asia-south1-${projectId}.cloudfunctions.net`;
+        const functionsUrl = deployedFunctionsUrl(projectId);
         await logIn({ functionsUrl, authPrefix: 'https://', apiKey }, phone, () => ask('Code: '));
         print('Signed in.');
       },

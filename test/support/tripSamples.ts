@@ -142,7 +142,7 @@ export function cruiseOffer(when, city = 'Goa') {
 export function aHold(id, offer, fields = {}) {
   const choice = { selection: { mode: offer.mode }, offer, price: bestPrice(offer, []) };
   return {
-    ...newBooking(id, 'asha', choice, BOOKED_AT),
+    ...newBooking(id, 'asha', choice, BOOKED_AT, `calendar-${id}`),
     travelers: [{ firstName: 'Asha', lastName: 'Rao', label: 'Adult' }],
     contact: { name: 'Asha Rao', email: null },
     ...fields,

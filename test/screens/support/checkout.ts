@@ -72,6 +72,7 @@ export function aSeller(offer = aWalkOffer(Date.now(), { date: inDays(30) }), de
           TRAVELER.id,
           { selection, offer: seller.offer, price: priced(code) },
           now(),
+          'calendar',
         ),
       ),
     'checkout.applyCode': ({ code }) =>

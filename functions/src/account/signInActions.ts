@@ -1,3 +1,0 @@
-import { sendCode, verifyCode } from './signIn';
-
-export const signInActions = { sendCode, verifyCode };
