@@ -56,7 +56,6 @@ function BusResults({ search, changing }: { search: BusQuery; changing?: BusBook
         sort={sort}
         onSort={setSort}
         whenFilteredOut={<FilteredOut onClear={() => setTypes([])} />}
-        keyOf={({ trip }) => trip.id}
         draw={(result) => (
           <BusCard
             result={result}

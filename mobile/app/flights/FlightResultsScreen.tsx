@@ -87,7 +87,6 @@ function FlightResults({ search }: { search: FlightQuery }) {
         sort={sort}
         onSort={setSort}
         whenFilteredOut={whenFilteredOut}
-        keyOf={({ offer }) => offer.offerId}
         draw={(result) => <FlightCard result={result} onSelect={select} />}
       >
         <FlightFilterBar

@@ -70,7 +70,6 @@ function HotelResults({ search }: { search: HotelQuery }) {
           sorts={words.sorts}
           sort={sort}
           onSort={sortBy}
-          keyOf={({ offer }) => offer.hotel.id}
           draw={draw}
         >
           {centreNote ? <Notice icon="locate" message={centreNote} /> : null}

@@ -22,14 +22,12 @@ type Props<Result, Sort extends string> = {
   /** Filters or a note, between the sorts and the results. */
   children?: ReactNode;
   whenFilteredOut?: ReactElement;
-  keyOf: (result: Result) => string;
   draw: (result: Result) => ReactElement;
   query: { refetch(options: { throwOnError: boolean }): Promise<unknown> };
 };
 
 export function ResultsList<Result, Sort extends string>(props: Props<Result, Sort>) {
-  const { results, count, sorts, sort, onSort, children, whenFilteredOut, keyOf, draw, query } =
-    props;
+  const { results, count, sorts, sort, onSort, children, whenFilteredOut, draw, query } = props;
   const scrollProps = useScrollProps(() => query.refetch({ throwOnError: true }));
   const options = (Object.keys(sorts) as Sort[]).map((value) => ({ value, label: sorts[value] }));
 
@@ -37,7 +35,8 @@ export function ResultsList<Result, Sort extends string>(props: Props<Result, So
     <FlatList
       {...scrollProps}
       data={results}
-      keyExtractor={keyOf}
+      // Cards hold no state, so keying by position lets a new order reuse the ones already drawn.
+      keyExtractor={(_, position) => String(position)}
       renderItem={({ item }) => draw(item)}
       initialNumToRender={FIRST_BATCH}
       maxToRenderPerBatch={FIRST_BATCH}
