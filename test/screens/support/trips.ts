@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 
 /** Opens the app signed in, on a day of February 2027, with these documents on the server. */
 export function openTrips(link, { at = '01 10:00', online = true, calls = {}, ...docs }) {
-  jest.useFakeTimers({ now: inIndia(at), advanceTimers: true });
+  jest.useFakeTimers({ now: inIndia(at) });
   return openApp(link, { signedIn: true, online, calls, docs: { trips: [aTrip()], ...docs } });
 }
 
