@@ -115,6 +115,9 @@ test('a traveler flying tomorrow checks in, and the reminder goes away', async (
 
   await page.getByRole('button', { name: /^View trip/ }).click();
   await expect(shown(page, /free days? in Mumbai/).first()).toBeVisible();
+  const suggestion = page.getByRole('button', { name: /\d\d:\d\d · .* · ₹/ }).first();
+  await suggestion.click();
+  await expect(page).toHaveURL(/\/holidays\/mumbai.*date=/);
 });
 
 test('an excursion is moved to another day, and then cancelled for the amount shown', async ({

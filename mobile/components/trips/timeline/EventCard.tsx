@@ -7,6 +7,7 @@ import { space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
 import { dotted, formatNights, whereToBe } from '@/mobile/utils/tripWords';
 import { Card } from '../../Card';
+import { Divider } from '../../Divider';
 import { Text } from '../../Text';
 import { ClockSpan } from '../ClockSpan';
 import { IconLine } from '../IconLine';
@@ -32,6 +33,7 @@ export function EventCard({ event }: { event: TripEvent }) {
           {offer.layover(formatElapsed(connectsFrom, at), item.from.city)}
         </IconLine>
       )}
+      {connectsFrom && <Divider />}
       <Text variant="label">{captionOf(event)}</Text>
       {item.mode === 'hotel' ? (
         <Text variant="figure">{words[kind === 'hotel_in' ? 'from' : 'by'](clockOf(at))}</Text>
