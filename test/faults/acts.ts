@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { paymentKeyOf } from '@/dev/standIns/payments/provider';
 import { webhookFor } from '@/dev/standIns/payments/webhook';
-import { cancelRefund, isSelfService } from '@/domain/booking/state';
+import { cancelRefund, isLive, isSelfService, openOrder } from '@/domain/booking/state';
 import { isRefusal } from '@/domain/refusal';
 import { receiveWebhook } from '@/functions/src/booking/webhook';
 import { dispatch } from '@/functions/src/dispatch';
@@ -32,8 +32,12 @@ function actsOn(world, server, act) {
     if (url) await bankAnswers(booking, paymentKeyOf(url));
   }
 
-  const withBooking = (work) => async () =>
-    world.bookingIds.length && work(await world.stored({ id: nth(world.bookingIds, act.target) }));
+  /** Mostly picks a booking that the act makes sense for, and now and then any at all. */
+  const withBooking = (work, suits) => async () => {
+    const bookings = await Promise.all(world.bookingIds.map((id) => world.stored({ id })));
+    const suitable = suits && act.target > 1 ? bookings.filter(suits) : [];
+    return bookings.length && work(nth(suitable.length ? suitable : bookings, act.target));
+  };
 
   return {
     async buy() {
@@ -42,12 +46,12 @@ function actsOn(world, server, act) {
       world.bookingIds.push(held.id);
       await pay(await traveler.review(held));
     },
-    payAgain: withBooking(pay),
+    payAgain: withBooking(pay, openOrder),
     bankAnswers: withBooking(
       (booking) =>
         booking.payments.length && bankAnswers(booking, nth(booking.payments, act.choice).id),
     ),
-    release: withBooking((booking) => as(booking.userId).release(booking)),
+    release: withBooking((booking) => as(booking.userId).release(booking), openOrder),
     change: withBooking(async (booking) => {
       const selection = nth(world.onSale[booking.mode], act.choice);
       const input = { bookingId: booking.id, requestId: randomUUID(), selection };
@@ -55,12 +59,12 @@ function actsOn(world, server, act) {
         ? call(booking.userId, 'bookings', 'startChange', input)
         : call(world.adminId, 'staff', 'changeBooking', input));
       await pay(held);
-    }),
+    }, isLive),
     cancel: withBooking((booking) => {
       const refundPaise = cancelRefund(booking, world.clock.now());
       world.acceptedRefunds.push(`${booking.id} ${refundPaise}`);
       return as(booking.userId).cancel(booking, refundPaise);
-    }),
+    }, isLive),
     cancelDeparture: () =>
       call(world.adminId, 'staff', 'cancelDeparture', {
         ...nth(world.onSale.package, act.choice),

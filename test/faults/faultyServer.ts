@@ -6,14 +6,20 @@ const OUTSIDE = ['payments', 'flights', 'hotels', 'buses'];
 const timeOut = () => Promise.reject(new Error('timed out'));
 
 /**
- * One server instance whose outside calls meet these faults. A crash is a call that never returns,
+ * One server instance whose outside calls meet these faults. After a crash no call ever returns,
  * so no catch or finally of ours gets to run.
  */
 export function faultyServer(world, faults) {
   const { server, clock, inFlight, faultsMet } = world;
   const queue = [...faults];
-  let crash;
-  const crashed = new Promise((resolve) => (crash = () => new Promise(() => resolve())));
+  let isDead = false;
+  let announceCrash;
+  const crashed = new Promise((resolve) => (announceCrash = resolve));
+  function crash() {
+    isDead = true;
+    announceCrash();
+    return new Promise(() => {});
+  }
 
   const FAULTS = {
     none: (send) => send(),
@@ -35,9 +41,12 @@ export function faultyServer(world, faults) {
       Object.keys(adapter).map((method) => [
         method,
         (...args) => {
+          if (isDead) return crash();
           const fault = method === 'readWebhook' ? 'none' : (queue.shift() ?? 'none');
           if (fault !== 'none') faultsMet.push(`${fault} ${method}`);
-          return FAULTS[fault](() => adapter[method](...args), method, args[0]);
+          return FAULTS[fault](() => adapter[method](...args), method, args[0]).finally(
+            () => isDead && crash(),
+          );
         },
       ]),
     );
