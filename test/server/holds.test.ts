@@ -93,3 +93,10 @@ test('a departure first held just as its capacity is lowered sells no more than 
   await expect(ravi.hold(aWalk())).rejects.toMatchObject({ reason: 'unavailable' });
   await expect(asha.pay(held)).rejects.toMatchObject({ reason: 'unavailable' });
 });
+
+test('choosing again finds that the earlier payment went through, and says so', async () => {
+  const { asha, approvePayment, all } = await openShop();
+  await approvePayment((await asha.reachPayment(aWalk())).url, { webhook: false });
+  await expect(asha.hold(aWalk())).rejects.toThrow('Your earlier payment has just gone through');
+  expect(await all('bookings')).toMatchObject([{ status: 'confirmed' }]);
+});

@@ -74,3 +74,12 @@ test('an international flight needs a passport that outlasts the return', async 
   await expect(flying({ firstName: 'मीना' })).rejects.toThrow('English letters');
   expect((await flying({ passportExpiry: '2027-04-20' })).travelers).toHaveLength(1);
 });
+
+test('a supplier that is still down at the deadline opens one ticket', async () => {
+  const { asha, flights, flight, clock, sweep, all } = await flightShop();
+  flights.book = flights.withdraw = timeOut;
+  const { id } = await asha.buy(flight);
+  clock.advance(30 * MINUTE);
+  await sweep().then(sweep);
+  expect(await all('supportTickets')).toMatchObject([{ bookingId: id, status: 'open' }]);
+});

@@ -33,9 +33,16 @@ function subjectOf(selection: Selection): string {
 async function staysLive(server: Server, hold: OpenHold, isReplaced: boolean): Promise<boolean> {
   if ((hold.expiresAt ?? 0) <= server.clock.now()) return false;
   const file = await BookingFile.open(server, hold.bookingId);
-  if (file.booking.status !== 'pending') return false;
-  if (isReplaced) await releaseOrder(file);
-  return payableOrder(file.booking, server.clock.now()) !== null;
+  if (!payableOrder(file.booking, server.clock.now()) || file.booking.change) return false;
+  if (!isReplaced) return true;
+  await releaseOrder(file);
+  if (file.booking.paidAt && file.booking.status !== 'failed') {
+    throw new Refusal(
+      'not_now',
+      'Your earlier payment has just gone through. Check My trips before booking again.',
+    );
+  }
+  return file.booking.status === 'pending';
 }
 
 export const hold: Handler<'checkout', 'hold'> = (server, input, uid) => {

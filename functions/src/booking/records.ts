@@ -9,12 +9,12 @@ import { needsTrip, openOrder, openPayment } from '@/domain/booking/state';
 import type { BookingIndex } from '@/domain/booking/stored';
 import { COLLECTIONS } from '@/domain/collections';
 import { formatRupees } from '@/domain/money';
-import type { SupportTicket } from '@/domain/support';
 import { instantOf, type Instant } from '@/domain/time';
 
 import { queueNotice } from '../notices/queue';
 import type { Server } from '../server';
 import { documentsRef } from './documents';
+import { openTicket } from './escalation';
 
 const AT_ONCE = 0;
 
@@ -47,7 +47,7 @@ export function writeConsequences(
   before: Booking,
   after: Booking,
 ): void {
-  const { db, clock } = server;
+  const { db } = server;
   const owner = { bookingId: after.id, userId: after.userId };
 
   for (const kind of ['payments', 'refunds'] as const) {
@@ -61,15 +61,13 @@ export function writeConsequences(
   for (const { id, failures, amountPaise } of after.refunds) {
     const earlier = before.refunds.find((refund) => refund.id === id);
     if (failures !== FAILURES_BEFORE_TICKET || earlier?.failures === failures) continue;
-    batch.set(db.collection(COLLECTIONS.supportTickets).doc(id), {
+    openTicket(
+      server,
+      batch,
+      after,
       id,
-      ...owner,
-      category: 'payment',
-      message: `A refund of ${formatRupees(amountPaise)} has not gone through, so we opened this request for you.`,
-      status: 'open',
-      reply: null,
-      createdAt: clock.now(),
-    } satisfies SupportTicket);
+      `A refund of ${formatRupees(amountPaise)} has not gone through`,
+    );
   }
 
   // With no contact, the account has been deleted or the traveler never got as far as paying.

@@ -7,6 +7,7 @@ import { MINUTE } from '@/domain/time';
 
 import { logFailure } from '../log';
 import { placeInTrip } from '../trips/placement';
+import { openTicket, ticketRef } from './escalation';
 import type { BookingFile, Edit } from './file';
 import { applyIntent, callOffPayment } from './intents';
 import { sellerFor } from './sellers';
@@ -27,6 +28,14 @@ async function checkPayment(file: BookingFile): Promise<void> {
 // Every update first fails an order whose time has run out.
 const recordExpiry = (file: BookingFile) => file.update((booking) => booking);
 
+// Refunding without the supplier's word could leave a ticket issued and unpaid for.
+async function reportSilence({ server, booking }: BookingFile, revision: number): Promise<void> {
+  const id = `${booking.id}_s${revision}`;
+  if ((await ticketRef(server, id).get()).exists) return;
+  const problem = 'You have paid and we cannot reach the supplier';
+  await openTicket(server, server.db.batch(), booking, id, problem).commit();
+}
+
 async function confirmWithSeller(file: BookingFile): Promise<unknown> {
   const { server, booking } = file;
   const order = openOrder(booking);
@@ -41,7 +50,10 @@ async function confirmWithSeller(file: BookingFile): Promise<unknown> {
     whileOpen((latest, now) => confirmOrder(latest, reservation, now));
 
   if (server.clock.now() >= order.paidAt + CONFIRM_DEADLINE) {
-    const made = await seller.withdraw({ bookingId: booking.id, revision });
+    const made = await seller.withdraw({ bookingId: booking.id, revision }).catch(async (error) => {
+      await reportSilence(file, revision);
+      throw error;
+    });
     return made
       ? confirm(made)
       : whileOpen((latest, now) => abandonOrder(latest, 'unconfirmed', now));
