@@ -22,6 +22,7 @@ import type { FlightOffer } from './flights/offer';
 import { flightQuery } from './flights/query';
 import type { HotelDetail, HotelResults } from './hotels/offer';
 import { hotelQuery, staySchema } from './hotels/query';
+import { isLandline } from './phone';
 import { ENQUIRY_STATUSES, TICKET_STATUSES, type Enquiry, type SupportTicket } from './support';
 import type { Instant } from './time';
 
@@ -89,7 +90,12 @@ export const contract = {
   account: {
     sendCode: returning<{ phone: string; resendAt: Instant }>()(
       'anyone',
-      z.object({ phone: phoneField }),
+      z.object({
+        phone: phoneField.refine(
+          (phone) => !isLandline(phone),
+          'Enter a mobile number, since the code comes by text',
+        ),
+      }),
     ),
     verifyCode: returning<{ token: string }>()(
       'anyone',

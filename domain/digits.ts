@@ -13,3 +13,7 @@ export function plainDigits(typed: string): string {
     })
     .trim();
 }
+
+/** "1,50,000" */
+export const groupDigits = (whole: number): string =>
+  String(whole).replace(/\B(?=(\d\d)*\d{3}$)/g, ',');

@@ -1,4 +1,4 @@
-import { plainDigits } from './digits';
+import { groupDigits, plainDigits } from './digits';
 
 export const PAISE_PER_RUPEE = 100;
 
@@ -29,7 +29,7 @@ export function parseRupees(typed: string): number | null {
 /** "₹1,50,000", with paise only when there are some. */
 export function formatRupees(paise: number): string {
   const size = Math.abs(paise);
-  const rupees = String(Math.floor(size / PAISE_PER_RUPEE)).replace(/\B(?=(\d\d)*\d{3}$)/g, ',');
+  const rupees = groupDigits(Math.floor(size / PAISE_PER_RUPEE));
   const rest = size % PAISE_PER_RUPEE;
   return `${paise < 0 ? '−' : ''}₹${rupees}${rest ? `.${String(rest).padStart(2, '0')}` : ''}`;
 }

@@ -9,6 +9,10 @@ export function toE164(typed: string): string | null {
   return phone?.isValid() ? phone.number : null;
 }
 
+export function isLandline(e164: string): boolean {
+  return parsePhoneNumberFromString(e164)?.getType() === 'FIXED_LINE';
+}
+
 export function formatPhone(e164: string): string {
   return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }

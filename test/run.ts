@@ -1,6 +1,7 @@
 import '@/dev/launcher/offline';
 
 import { CannotStart, runCommand } from '@/dev/launcher/lifetime';
+import { currentStack, enterStack } from '@/dev/launcher/stack';
 import { runTool } from '@/dev/launcher/tools';
 
 import { startTestEmulators, startTestStack } from './support/stacks';
@@ -30,5 +31,6 @@ const suites: Record<string, () => Promise<number>> = {
 runCommand(async () => {
   const run = suites[suite];
   if (!run) throw new CannotStart(`Name a suite: ${Object.keys(suites).join(', ')}.`);
+  if (!startsOwnStack) enterStack(currentStack());
   return run();
 });

@@ -3,6 +3,7 @@ import { COLLECTIONS } from '@/domain/collections';
 import { fullName } from '@/domain/names';
 import type { Traveler, TravelerProfile } from '@/domain/travelers';
 import { accountFor } from '@/functions/src/account/signInAccount';
+import { ownedId } from '@/functions/src/ids';
 import type { Server } from '@/functions/src/server';
 
 import type { Bank } from '../standIns/payments/bank';
@@ -37,8 +38,8 @@ export async function createAccount(
   const uid = await accountFor(server, phone);
   const user = db.collection(COLLECTIONS.users).doc(uid);
 
-  async function addOwned<T>(collection: string, fields: Omit<T, 'id' | 'userId'>) {
-    const doc = db.collection(collection).doc();
+  async function addOwned<T>(collection: string, fields: Omit<T, 'id' | 'userId'>, key: string) {
+    const doc = db.collection(collection).doc(ownedId(uid, key));
     await doc.create({ ...fields, id: doc.id, userId: uid });
     return doc.id;
   }
@@ -47,11 +48,12 @@ export async function createAccount(
   if (email) await user.update({ email });
   if (profile) await user.update({ name: fullName(SAMPLE_TRAVELER) });
   const profileId = profile
-    ? await addOwned<TravelerProfile>(COLLECTIONS.travelerProfiles, SAMPLE_TRAVELER)
+    ? await addOwned<TravelerProfile>(COLLECTIONS.travelerProfiles, SAMPLE_TRAVELER, 'sample')
     : null;
-  const cardId = card
-    ? await addOwned<SavedPaymentMethod>(COLLECTIONS.savedPaymentMethods, await bank.saveCard(uid))
-    : null;
+  const saved = card ? await bank.saveCard(uid) : null;
+  const cardId =
+    saved &&
+    (await addOwned<SavedPaymentMethod>(COLLECTIONS.savedPaymentMethods, saved, saved.providerRef));
   return { uid, phone, email: email ?? null, profileId, cardId };
 }
 

@@ -63,9 +63,15 @@ function prefillTravelers(offer: Offer, { profiles, account, draft }: Known, now
     .sort((a, b) => isOwner(b) - isOwner(a) || a.dob.localeCompare(b.dob));
 
   return slotsOf(offer).map((slot, index) => {
-    if (drafted[index]) return drafted[index];
-    const profile = takeFirst(unplaced, (who) => fitsSlot(offer, slot, who, now));
-    return profile ? entryFrom(profile, passportNeededUntil(offer) !== null) : BLANK_ENTRY;
+    const entry = drafted[index];
+    if (entry?.dob) return entry;
+    // A restart takes the birth date out of a draft, and a saved profile can put it back.
+    const profile = entry
+      ? profiles.find(({ id }) => id === entry.profileId)
+      : takeFirst(unplaced, (who) => fitsSlot(offer, slot, who, now));
+    return profile
+      ? entryFrom(profile, passportNeededUntil(offer) !== null)
+      : (entry ?? BLANK_ENTRY);
   });
 }
 

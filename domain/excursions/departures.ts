@@ -33,3 +33,9 @@ export function placesLeft(departure: Departure, now: Instant): number {
   if (departure.state !== 'open') return 0;
   return Math.max(0, departure.capacity - placesTaken(departure, now));
 }
+
+/** As its holder sees it: choosing again releases that hold, so its places are free to pick. */
+export function withoutHold(departure: Departure, bookingId: string | null): Departure {
+  const { [bookingId ?? '']: own, ...holds } = departure.holds;
+  return { ...departure, holds };
+}

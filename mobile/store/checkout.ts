@@ -52,6 +52,10 @@ export const useCheckoutStore = create<CheckoutState>()(
 
 onSignOut(() => useCheckoutStore.setState(EMPTY));
 
+/** True from the tap on Pay until the server has said how that payment ended. */
+export const useIsPaying = (bookingId: string) =>
+  useCheckoutStore(({ payingId }) => payingId === bookingId);
+
 /** Takes a tapped deal's code along to the next Review. */
 export const carryCode = (carriedCode: string | null) =>
   void useCheckoutStore.setState({ carriedCode });

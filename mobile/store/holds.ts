@@ -1,9 +1,12 @@
 import type { Booking } from '@/domain/booking/booking';
 import { openOrder } from '@/domain/booking/state';
+import { isRefusal } from '@/domain/refusal';
 import { callServer } from '@/mobile/services/server';
 
 import { useCheckoutStore, type CheckoutChoice } from './checkout';
 import { recordBooking, refreshAvailability } from './checkoutBooking';
+import { restoreDraft } from './reviewDraft';
+import { showError } from './toast';
 
 let latest: Promise<unknown> = Promise.resolve();
 let grantedRequestId: string | null = null;
@@ -17,6 +20,7 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
 
 export const takeHold = ({ requestId, selection, code, changeBookingId }: CheckoutChoice) =>
   inTurn(async (): Promise<Booking> => {
+    await restoreDraft();
     const replaces = useCheckoutStore.getState().heldId;
     const booking = await (changeBookingId
       ? callServer('bookings', 'startChange', { requestId, selection, bookingId: changeBookingId })
@@ -35,7 +39,8 @@ export const giveUpHold = ({ requestId }: CheckoutChoice) =>
     try {
       recordBooking(await callServer('checkout', 'release', { bookingId }));
       void useCheckoutStore.setState({ heldId: null });
-    } catch {
-      // The next hold replaces it, or it runs out by itself.
+    } catch (error) {
+      // After any other failure, the next hold replaces it or it runs out by itself.
+      if (isRefusal(error, 'payment_pending')) showError(error);
     }
   });

@@ -1,14 +1,35 @@
 import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
 
 import type { Draft } from '@/domain/checkout/prefill';
+import { BLANK_ENTRY } from '@/domain/checkout/travelerEntry';
 
 import { onSignOut } from './account';
+import { keptUntilSignOut } from './storage';
 
-/** What was last typed at Review. It holds birth dates and passports, so it stays in memory. */
-export const useReviewDraft = create<{ draft: Draft | null }>(() => ({ draft: null }));
+type DraftState = { draft: Draft | null };
 
-export const keepDraft = (draft: Draft) => useReviewDraft.setState({ draft });
+function withoutDocuments({ offer, entry }: Draft): Draft {
+  const { dob, passportNo, passportExpiry } = BLANK_ENTRY;
+  const travelers = entry.travelers.map((who) => ({ ...who, dob, passportNo, passportExpiry }));
+  return { offer, entry: { ...entry, travelers } };
+}
 
-export const forgetDraft = () => useReviewDraft.setState({ draft: null });
+/** What was last typed at Review. All but birth dates and passports outlasts a restart. */
+export const useReviewDraft = create<DraftState>()(
+  persist((): DraftState => ({ draft: null }), {
+    ...keptUntilSignOut<DraftState>('reviewDraft', 1),
+    partialize: ({ draft }) => ({ draft: draft && withoutDocuments(draft) }),
+    skipHydration: true,
+  }),
+);
+
+export async function restoreDraft() {
+  if (!useReviewDraft.getState().draft) await useReviewDraft.persist.rehydrate();
+}
+
+export const keepDraft = (draft: Draft) => void useReviewDraft.setState({ draft });
+
+export const forgetDraft = () => void useReviewDraft.setState({ draft: null });
 
 onSignOut(forgetDraft);

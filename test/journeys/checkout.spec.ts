@@ -64,7 +64,7 @@ test('a guest picks an excursion, signs in, pays and finds it in My trips', asyn
   expect(booking).toMatchObject({ status: 'confirmed', payments: [{ status: 'succeeded' }] });
   await expect(page.getByTestId('ticket')).toContainText(booking.pnr);
 
-  await button(page, 'Back').click();
+  await button(page, 'Go to My trips').click();
   await expect(page.getByRole('tab', { name: 'My trips', selected: true })).toBeVisible();
   await expect(button(page, CRUISE).first()).toBeVisible();
 

@@ -6,7 +6,13 @@ import { FormField } from '../FormField';
 import { Screen } from '../Screen';
 import { StepHeading } from './StepHeading';
 
-export function PhoneStep({ control, submit, sending, error }: ReturnType<typeof usePhoneStep>) {
+export function PhoneStep({
+  control,
+  submit,
+  sending,
+  error,
+  skipToCode,
+}: ReturnType<typeof usePhoneStep>) {
   const words = strings.account.signIn;
   return (
     <Screen footer={<Button label={words.sendCode} loading={sending} onPress={submit} />}>
@@ -24,6 +30,7 @@ export function PhoneStep({ control, submit, sending, error }: ReturnType<typeof
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />
+      {skipToCode && <Button variant="secondary" label={words.haveCode} onPress={skipToCode} />}
     </Screen>
   );
 }

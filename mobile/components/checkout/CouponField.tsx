@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { Booking } from '@/domain/booking/booking';
 import { formatRupees } from '@/domain/money';
 import { Button } from '@/mobile/components/Button';
@@ -7,19 +5,17 @@ import { IconRow } from '@/mobile/components/IconRow';
 import { RowGroup } from '@/mobile/components/RowGroup';
 import { TextField } from '@/mobile/components/TextField';
 import { strings } from '@/mobile/constants/strings';
-import { useCoupon } from '@/mobile/hooks/checkout/useCoupon';
+import type { Coupon } from '@/mobile/hooks/checkout/useCoupon';
 import { describeError } from '@/mobile/services/errors';
 import { showError } from '@/mobile/store/toast';
 
 const words = strings.checkout.coupon;
 
-type Props = { booking: Booking; carriedCode: string | null };
+type Props = { booking: Booking; coupon: Coupon };
 
-export function CouponField({ booking, carriedCode }: Props) {
-  const coupon = useCoupon(booking, carriedCode);
-  const [typed, setTyped] = useState('');
+export function CouponField({ booking, coupon }: Props) {
   const button = { variant: 'text', compact: true, loading: coupon.isPending } as const;
-  const apply = () => coupon.apply(typed, { onSuccess: () => setTyped('') });
+  const apply = () => coupon.apply(coupon.typed);
 
   const code = booking.deal?.code;
   if (code) {
@@ -48,11 +44,8 @@ export function CouponField({ booking, carriedCode }: Props) {
       mono
       icon="pricetag-outline"
       label={words.label}
-      value={typed}
-      onChangeText={(text) => {
-        setTyped(text);
-        if (coupon.error) coupon.reset();
-      }}
+      value={coupon.typed}
+      onChangeText={coupon.type}
       onSubmitEditing={apply}
       autoCapitalize="characters"
       autoComplete="off"

@@ -16,6 +16,7 @@ import type { Paying, WayToPay } from '@/mobile/hooks/checkout/usePay';
 import { useSavedCards } from '@/mobile/hooks/travelers/useSavedCards';
 import { useOnline } from '@/mobile/hooks/useOnline';
 import { serverNow } from '@/mobile/services/clock';
+import { useIsPaying } from '@/mobile/store/checkout';
 
 import { ChangeDetails } from './ChangeDetails';
 import { HoldCountdown } from './HoldCountdown';
@@ -32,8 +33,12 @@ type Props = { booking: Booking; order: Order; declineReason: string | null; pay
 /** The one thing that the traveler most needs to know before tapping Pay. */
 function PaymentNotice({ booking, declineReason, paying }: Props) {
   const online = useOnline();
+  const isPaying = useIsPaying(booking.id);
   if (paying.isPending) return null;
-  if (!online) return <Notice tone="warning" icon="cloud-offline" message={words.offline} />;
+  if (!online) {
+    const message = isPaying ? words.offlineAfterPaying : words.offline;
+    return <Notice tone="warning" icon="cloud-offline" message={message} />;
+  }
   if (paying.priceChange) return <PriceMoved {...paying.priceChange} />;
   if (paying.error) return <ErrorNotice error={paying.error} />;
   if (openPayment(booking))

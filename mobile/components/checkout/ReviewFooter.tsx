@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsMutating } from '@tanstack/react-query';
 import { useFormContext, useFormState } from 'react-hook-form';
 
 import type { Booking } from '@/domain/booking/booking';
@@ -14,23 +13,30 @@ import { Notice } from '@/mobile/components/Notice';
 import { Text } from '@/mobile/components/Text';
 import { strings } from '@/mobile/constants/strings';
 import { useCheckoutExits } from '@/mobile/hooks/checkout/useCheckoutExits';
+import type { Coupon } from '@/mobile/hooks/checkout/useCoupon';
 import { useSendReview } from '@/mobile/hooks/checkout/useSendReview';
 import { useOnline } from '@/mobile/hooks/useOnline';
+import { showError } from '@/mobile/store/toast';
 
 const words = strings.checkout;
 
-type Props = { booking: Booking; progress: Progress };
+type Props = { booking: Booking; progress: Progress; coupon: Coupon };
 
-export function ReviewFooter({ booking, progress }: Props) {
+export function ReviewFooter({ booking, progress, coupon }: Props) {
   const navigation = useNavigation();
   const online = useOnline();
-  const isRepricing = useIsMutating({ mutationKey: ['checkout', 'coupon'] }) > 0;
   const { startAgain } = useCheckoutExits();
   const { errors } = useFormState();
   const { send, error, isPending } = useSendReview(
     booking,
     useFormContext<ReviewEntry, unknown, Review>(),
   );
+
+  // A code that was typed but not applied is still meant.
+  function proceed() {
+    if (!coupon.typed.trim()) return void send();
+    coupon.apply(coupon.typed, { onSuccess: () => void send(), onError: showError });
+  }
 
   if (cameToNothing(progress)) {
     return (
@@ -69,8 +75,8 @@ export function ReviewFooter({ booking, progress }: Props) {
         total={formatRupees(booking.totalPaise)}
         label={words.review.proceed}
         loading={isPending}
-        disabled={!online || isRepricing}
-        onPress={send}
+        disabled={!online || coupon.isPending}
+        onPress={proceed}
       />
     </>
   );

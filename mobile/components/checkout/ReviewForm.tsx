@@ -6,6 +6,7 @@ import { hotelOnTheDay } from '@/domain/checkout/prefill';
 import { Section } from '@/mobile/components/Section';
 import { OfferSummary } from '@/mobile/components/trips/OfferSummary';
 import { strings } from '@/mobile/constants/strings';
+import { useCoupon } from '@/mobile/hooks/checkout/useCoupon';
 import { useProgress } from '@/mobile/hooks/checkout/useProgress';
 import { useReviewForm } from '@/mobile/hooks/checkout/useReviewForm';
 import { useSavedBookings } from '@/mobile/hooks/trips/useSavedBookings';
@@ -34,10 +35,11 @@ export function ReviewForm({ booking, carriedCode, priceNotice }: Props) {
   const isHeld = progress.stage === 'payable';
   const hotel = hotelOnTheDay(offer, useSavedTrips(), useSavedBookings());
   const form = useReviewForm(offer, hotel);
+  const coupon = useCoupon(booking, carriedCode);
 
   return (
     <FormProvider {...form}>
-      <LongForm footer={<ReviewFooter booking={booking} progress={progress} />}>
+      <LongForm footer={<ReviewFooter booking={booking} progress={progress} coupon={coupon} />}>
         {isHeld && <HoldCountdown order={booking} />}
         {priceNotice}
         <ClashWarning booking={booking} />
@@ -53,7 +55,7 @@ export function ReviewForm({ booking, carriedCode, priceNotice }: Props) {
         <SharedTripSection offer={offer} />
         <Section title={words.price.title}>
           <PriceBreakdown price={booking} offer={offer} />
-          {isHeld && <CouponField booking={booking} carriedCode={carriedCode} />}
+          {isHeld && <CouponField booking={booking} coupon={coupon} />}
         </Section>
         <Section title={words.terms.title}>
           <PolicyTerms policy={offer.policy} totalPaise={booking.totalPaise} />

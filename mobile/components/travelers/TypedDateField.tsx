@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { formatDate } from '@/domain/timeWords';
 import { parseTypedDate, withDateSlashes } from '@/domain/typedDate';
+import { DatePickerButton } from '@/mobile/components/DatePickerButton';
 import { TextField, type TextFieldProps } from '@/mobile/components/TextField';
 import { strings } from '@/mobile/constants/strings';
 
@@ -10,7 +11,7 @@ const words = strings.travelers.fields;
 
 const valueOf = (typed: string) => parseTypedDate(typed) ?? typed;
 
-/** A date years away. Eight digits are quicker to type than a picker is to turn. */
+/** A date years away. It is typed as eight digits, or turned to in the phone's own picker. */
 export function TypedDateField({ name, ...props }: TextFieldProps & { name: string }) {
   const {
     field: { ref, value: held, onChange, onBlur },
@@ -40,6 +41,9 @@ export function TypedDateField({ name, ...props }: TextFieldProps & { name: stri
       onChangeText={type}
       onBlur={onBlur}
       hint={date ? formatDate(date, 'd MMMM yyyy') : undefined}
+      trailing={
+        <DatePickerButton title={props.label} value={date ?? undefined} onPick={onChange} />
+      }
       error={error && (value && !date ? words.dateUnclear : error.message)}
     />
   );

@@ -5,6 +5,7 @@ export const account = {
     phone: 'Phone number',
     phoneHint: 'Outside India? Start with your country code, like +971.',
     sendCode: 'Send code',
+    haveCode: 'I already have a code',
     codeTitle: 'Check your messages',
     codeMessage: (phone: string) => `We sent a code to ${phone}.`,
     code: '6-digit code',

@@ -1,4 +1,6 @@
-const seats = (count: number) => `${count} ${count === 1 ? 'seat' : 'seats'}`;
+import { counted } from './counted';
+
+const seats = (count: number) => counted(count, 'seat');
 
 export const buses = {
   title: 'Buses',
@@ -6,7 +8,7 @@ export const buses = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   search: 'Search buses',
-  count: (count: number) => `${count} ${count === 1 ? 'bus' : 'buses'}`,
+  count: (count: number) => counted(count, 'bus', 'buses'),
   none: 'No buses found',
   types: { ac: 'AC', nonAc: 'Non-AC', sleeper: 'Sleeper', deluxe: 'Deluxe', volvo: 'Volvo' },
   sorts: { earliest: 'Earliest', cheapest: 'Cheapest', bestRated: 'Best rated' },

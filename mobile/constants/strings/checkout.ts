@@ -1,4 +1,4 @@
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from './counted';
 
 export const checkout = {
   titles: { review: 'Review', payment: 'Payment', confirmation: 'Confirmation' },
@@ -19,6 +19,9 @@ export const checkout = {
     chooseAgain: 'Choose again',
     seePayment: 'See that payment',
     clash: 'This may not fit your trip',
+    repeat: 'You already have this in My trips',
+    repeatDetail: (names: string[]) =>
+      `It is booked or being paid for, for ${names.join(', ')}. Going on makes a second booking.`,
   },
   hold: {
     held: {
@@ -107,6 +110,9 @@ export const checkout = {
     saveCard: 'Save this card for next time',
     secure:
       'You finish on the payment provider’s own page. Padaav never sees your card number or bank password.',
+    offlineAfterPaying:
+      'You’re offline, so we can’t check this payment yet. If you paid, it will show once you reconnect.',
+    settledLater: 'Your payment went through. The booking is in My trips.',
     offline: 'You’re offline. Connect to pay.',
     declined: 'Payment declined',
     declinedDetail: (reason: string) => `${reason} Try again, or pay another way.`,

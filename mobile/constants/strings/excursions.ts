@@ -1,14 +1,13 @@
-const count = (amount: number, one: string, many = `${one}s`) =>
-  `${amount.toLocaleString('en-IN')} ${amount === 1 ? one : many}`;
+import { counted } from './counted';
 
 const notice = (hours: number) => {
   if (!hours) return 'up to the start';
-  return `up to ${hours > 48 && hours % 24 === 0 ? count(hours / 24, 'day') : count(hours, 'hour')} before`;
+  return `up to ${hours > 48 && hours % 24 === 0 ? counted(hours / 24, 'day') : counted(hours, 'hour')} before`;
 };
 
 export const excursions = {
   tabs: { excursions: 'Excursions', packages: 'Packages', saved: 'Saved' },
-  count: (amount: number) => count(amount, 'excursion'),
+  count: (amount: number) => counted(amount, 'excursion'),
   categories: {
     heritage: 'Heritage',
     cruises: 'Cruises',
@@ -41,7 +40,8 @@ export const excursions = {
     inPlace: (place: string) => `Excursions in ${place}`,
     forWords: (words: string) => `“${words}”`,
     popular: 'Popular excursions',
-    withRoom: (amount: number, day: string) => `${count(amount, 'excursion')} with room on ${day}`,
+    withRoom: (amount: number, day: string) =>
+      `${counted(amount, 'excursion')} with room on ${day}`,
     none: 'No excursions found',
     noneMessage: 'Try another place or fewer words, or let a travel expert plan something for you.',
     noMatch: 'Nothing matches those filters',
@@ -55,7 +55,7 @@ export const excursions = {
     title: 'Filters',
     chosen: (amount: number) => `Filters · ${amount}`,
     clear: 'Clear filters',
-    show: (amount: number) => (amount ? `Show ${count(amount, 'excursion')}` : 'Nothing matches'),
+    show: (amount: number) => (amount ? `Show ${counted(amount, 'excursion')}` : 'Nothing matches'),
     date: 'When are you going?',
     anyDate: 'Any date',
     today: 'Today',
@@ -89,7 +89,7 @@ export const excursions = {
   card: {
     freeCancellation: 'Free cancellation',
     hotelPickup: 'Hotel pickup',
-    onlyLeft: (places: number) => `Only ${count(places, 'place')} left`,
+    onlyLeft: (places: number) => `Only ${counted(places, 'place')} left`,
     onlyGroupsLeft: (groups: number) => `Only ${groups} left`,
     at: (what: string, time: string) => `${what} at ${time}`,
     perGroup: 'per group',
@@ -101,16 +101,16 @@ export const excursions = {
     title: 'Ratings',
     none: 'New',
     noneYet: 'No ratings yet. Only travelers who have been on it can rate it.',
-    count: (amount: number) => count(amount, 'rating'),
+    count: (amount: number) => counted(amount, 'rating'),
     shortCount: (amount: number) => `(${amount.toLocaleString('en-IN')})`,
     spoken: (rating: number, amount: number) =>
-      `Rated ${rating} out of 5, ${count(amount, 'rating')}`,
-    stars: (amount: number) => count(amount, 'star'),
+      `Rated ${rating} out of 5, ${counted(amount, 'rating')}`,
+    stars: (amount: number) => counted(amount, 'star'),
     verified: 'From travelers who booked here and went',
     ask: 'How was it?',
     askDetail: 'Your rating helps other travelers choose. You can give it once.',
     send: 'Send rating',
-    given: (stars: number) => `You gave it ${count(stars, 'star')}`,
+    given: (stars: number) => `You gave it ${counted(stars, 'star')}`,
     thanks: 'Thank you for rating',
   },
   saved: {
@@ -123,7 +123,7 @@ export const excursions = {
     guest: 'Keep a shortlist',
     guestMessage: 'Sign in to save excursions and find them again on any phone.',
     gone: (amount: number) =>
-      `${count(amount, 'saved excursion is', 'saved excursions are')} no longer on sale.`,
+      `${counted(amount, 'saved excursion is', 'saved excursions are')} no longer on sale.`,
     removeGone: 'Remove from saved',
   },
   detail: {
@@ -176,7 +176,7 @@ export const excursions = {
     few: 'few places left',
     full: 'Full',
     startTime: (day: string) => `Start time · ${day}`,
-    left: (places: number) => `${count(places, 'place')} left`,
+    left: (places: number) => `${counted(places, 'place')} left`,
     groupsLeft: (groups: number) => `${groups} available`,
     yours: 'Your booking',
     yoursShort: 'Yours',
@@ -195,7 +195,7 @@ export const excursions = {
     each: (price: string) => `${price}\u00a0+\u00a0tax`,
     onLap: 'takes no place',
     partyRange: (least: number, most: number) =>
-      least > 1 ? `For ${least} to ${most} travelers.` : `For up to ${count(most, 'traveler')}.`,
+      least > 1 ? `For ${least} to ${most} travelers.` : `For up to ${counted(most, 'traveler')}.`,
     total: (travelers: number) => `Total for ${travelers}`,
     newTotal: 'New total',
     tooLateForFree: 'This start is too close for free cancellation.',
@@ -211,7 +211,7 @@ export const excursions = {
     search: 'Search packages',
     regions: { all: 'All', domestic: 'Domestic', international: 'International' },
     region: 'Region',
-    length: (nights: number) => `${count(nights, 'night')} · ${nights + 1} days`,
+    length: (nights: number) => `${counted(nights, 'night')} · ${nights + 1} days`,
     fromEach: 'Per person, from',
     days: 'Day by day',
     day: (day: number) => `Day ${day}`,

@@ -1,4 +1,6 @@
-const passengers = (count: number) => `${count} ${count === 1 ? 'passenger' : 'passengers'}`;
+import { counted } from './counted';
+
+const passengers = (count: number) => counted(count, 'passenger');
 
 export const flights = {
   title: 'Flights',
@@ -18,7 +20,7 @@ export const flights = {
   cabin: 'Cabin',
   cabins: { economy: 'Economy', premium: 'Premium economy', business: 'Business', first: 'First' },
   search: 'Search flights',
-  count: (count: number) => `${count} ${count === 1 ? 'flight' : 'flights'}`,
+  count: (count: number) => counted(count, 'flight'),
   none: 'No flights found',
   sorts: { cheapest: 'Cheapest', fastest: 'Fastest', earliest: 'Earliest' },
   filters: 'Filters',
@@ -31,8 +33,7 @@ export const flights = {
   anyStops: 'Any',
   nonStop: 'Non-stop',
   oneStopAtMost: 'Up to 1 stop',
-  via: (codes: string[]) =>
-    `${codes.length} ${codes.length === 1 ? 'stop' : 'stops'} · ${codes.join(', ')}`,
+  via: (codes: string[]) => `${counted(codes.length, 'stop')} · ${codes.join(', ')}`,
   departureTime: 'Departure time',
   dayParts: {
     early: 'Before 06:00',

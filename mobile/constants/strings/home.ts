@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const home = {
   headline: 'Where to next?',
   searchBar: 'Search a city or landmark',
@@ -22,7 +24,7 @@ export const home = {
     endsToday: 'Ends today',
     saving: (pct: number, amount: string) => `${pct}% off, up to ${amount}.`,
     onlyIn: (place: string) => `For ${place} only.`,
-    daysAhead: (days: number) => `Book at least ${days} ${days === 1 ? 'day' : 'days'} ahead.`,
+    daysAhead: (days: number) => `Book at least ${counted(days, 'day')} ahead.`,
     withinHours: (hours: number) => `For departures within ${hours} hours.`,
     codeCarried: (code: string) => `We’ll apply ${code} at Review if it saves you the most.`,
     inPrices: 'It’s already in the prices you’ll see.',

@@ -1,5 +1,4 @@
-const counted = (count: number, one: string) =>
-  `${count.toLocaleString('en-IN')} ${one}${count === 1 ? '' : 's'}`;
+import { counted } from './counted';
 
 export const hotels = {
   title: 'Hotels',

@@ -26,6 +26,7 @@ export const travelers = {
     dob: 'Date of birth',
     datePattern: 'DD/MM/YYYY',
     dateUnclear: 'Enter a real date as day, month and year, like 14/03/1990',
+    alreadySaved: 'You have already saved a traveler with this name and date of birth',
     unborn: 'That date is in the future',
     gender: 'Gender',
     genders: { female: 'Female', male: 'Male', other: 'Other' },

@@ -1,9 +1,7 @@
 import { bookingDetail } from './bookingDetail';
+import { counted } from './counted';
 
-const count =
-  (one: string, many = `${one}s`) =>
-  (n: number) =>
-    `${n} ${n === 1 ? one : many}`;
+const count = (one: string, many?: string) => (n: number) => counted(n, one, many);
 
 export const trips = {
   ...bookingDetail,

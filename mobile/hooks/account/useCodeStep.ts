@@ -1,22 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { contract } from '@/domain/contract';
 import { sendCode, signInWithCode } from '@/mobile/services/signIn';
 import { setAccount } from '@/mobile/store/account';
 import { setSentCode, type SentCode } from '@/mobile/store/signIn';
 import { useNow } from '../useNow';
+import { useSingleMutation } from '../useSingleMutation';
 
 const codeForm = contract.account.verifyCode.input.pick({ code: true });
 
 export function useCodeStep({ phone, resendAt }: SentCode) {
   const now = useNow();
   const form = useForm({ resolver: zodResolver(codeForm), defaultValues: { code: '' } });
-  const verify = useMutation({
+  const verify = useSingleMutation({
+    mutationKey: ['verifyCode'],
     mutationFn: (code: string) => signInWithCode(phone, code),
     onSuccess: setAccount,
   });
-  const send = useMutation({ mutationFn: sendCode });
+  const send = useSingleMutation({ mutationKey: ['sendCode'], mutationFn: sendCode });
   const verifying = verify.isPending || verify.isSuccess;
 
   const submit = form.handleSubmit(({ code }) => {

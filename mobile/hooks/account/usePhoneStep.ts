@@ -1,20 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { contract } from '@/domain/contract';
+import { isRefusal } from '@/domain/refusal';
+import { isConnectionError } from '@/mobile/services/errors';
 import { sendCode } from '@/mobile/services/signIn';
 import { setSentCode } from '@/mobile/store/signIn';
+import { useSingleMutation } from '../useSingleMutation';
 
 export function usePhoneStep() {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(contract.account.sendCode.input),
     defaultValues: { phone: '' },
   });
-  const send = useMutation({ mutationFn: sendCode });
+  const send = useSingleMutation({ mutationKey: ['sendCode'], mutationFn: sendCode });
 
-  const submit = handleSubmit(({ phone }) => {
-    if (!send.isPending) send.mutate(phone, { onSuccess: setSentCode });
-  });
+  const submit = handleSubmit(({ phone }) => send.mutate(phone, { onSuccess: setSentCode }));
+  const { error, variables: phone } = send;
+  // Either an earlier code is still good, or this one may have gone out unanswered.
+  const mayHaveCode = phone && (isRefusal(error, 'rate_limited') || isConnectionError(error));
 
-  return { control, submit: () => void submit(), sending: send.isPending, error: send.error };
+  return {
+    control,
+    error,
+    submit: () => void submit(),
+    sending: send.isPending,
+    skipToCode: mayHaveCode ? () => setSentCode({ phone, resendAt: 0 }) : null,
+  };
 }

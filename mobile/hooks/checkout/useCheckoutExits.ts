@@ -9,7 +9,8 @@ import { refreshAvailability } from '@/mobile/store/checkoutBooking';
 import { forgetDraft } from '@/mobile/store/reviewDraft';
 import { showError } from '@/mobile/store/toast';
 
-const MY_TRIPS = { name: 'Tabs', params: { screen: 'Trips' } };
+// A new object each time, because the navigator acts on one params object only once.
+const myTrips = () => ({ name: 'Tabs', params: { screen: 'Trips' } });
 
 /** The results for a seat or a departure are the seat map and the calendar, just under Review. */
 const listsOptions = (mode: Mode, routeName: string) =>
@@ -25,7 +26,7 @@ export function useCheckoutExits() {
     // Replacing the whole stack is what keeps Back from ever returning to Payment.
     const overTrips = (...routes: { name: string; params: { bookingId: string } }[]) =>
       navigation.dispatch(
-        CommonActions.reset({ index: routes.length, routes: [MY_TRIPS, ...routes] }),
+        CommonActions.reset({ index: routes.length, routes: [myTrips(), ...routes] }),
       );
 
     function toResults(mode: Mode) {

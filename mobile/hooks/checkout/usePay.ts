@@ -11,7 +11,7 @@ import { useCheckoutStore } from '@/mobile/store/checkout';
 import { recheckBooking, recordBooking } from '@/mobile/store/checkoutBooking';
 
 import { useCheckoutExits } from './useCheckoutExits';
-import { useSingleMutation } from './useSingleMutation';
+import { useSingleMutation } from '../useSingleMutation';
 
 export type WayToPay = Pick<InputOf<'checkout', 'pay'>, 'method' | 'savedMethodId' | 'saveCard'>;
 
@@ -43,7 +43,7 @@ export function usePay(booking: Booking) {
     mutationKey: ['checkout', 'pay', bookingId],
     mutationFn: attempt,
     onError: (failure) =>
-      isRefusal(failure, 'unavailable') ? soldOut(booking.mode) : recheckBooking(bookingId),
+      isRefusal(failure, 'unavailable') ? soldOut(booking.mode) : void recheckBooking(bookingId),
   });
 
   return {

@@ -10,7 +10,7 @@ import { callServer } from '@/mobile/services/server';
 import { recheckBooking, recordBooking } from '@/mobile/store/checkoutBooking';
 
 import { useRememberDetails } from './useRememberDetails';
-import { useSingleMutation } from './useSingleMutation';
+import { useSingleMutation } from '../useSingleMutation';
 
 /** Checks the form, gives it to the server and goes on to Payment. */
 export function useSendReview(
@@ -38,7 +38,7 @@ export function useSendReview(
         await callServer('checkout', 'review', { bookingId, review: { ...review, travelers } }),
       );
     },
-    onError: () => recheckBooking(bookingId),
+    onError: () => void recheckBooking(bookingId),
   });
 
   function goOn(_: unknown, failure: Error | null) {

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ExcursionCard } from '@/domain/excursions/cards';
-import type { Departure } from '@/domain/excursions/departures';
+import { withoutHold, type Departure } from '@/domain/excursions/departures';
 import { marketOf } from '@/domain/excursions/starts';
 import { MINUTE, plusDays, todayInIndia, type PlainDate } from '@/domain/time';
 import { readDeparturesOf, readDeparturesOn } from '@/mobile/db/departures';
 import { serverNow } from '@/mobile/services/clock';
+import { useCheckoutStore } from '@/mobile/store/checkout';
 import { useDeals } from '../home/useDeals';
 import { useNow } from '../useNow';
 import { madeFrom } from './madeFrom';
@@ -16,14 +17,22 @@ const FRESH_FOR = MINUTE / 4;
 function useMarket(key: unknown[], read: () => Promise<Departure[]>) {
   const now = useNow(MINUTE);
   const deals = useDeals();
+  const heldId = useCheckoutStore((state) => state.heldId);
   const sales = useQuery({
     queryKey: ['availability', 'departures', ...key],
     queryFn: read,
     staleTime: FRESH_FOR,
   });
   const market = useMemo(
-    () => sales.data && deals.data && marketOf(sales.data, deals.data, now),
-    [sales.data, deals.data, now],
+    () =>
+      sales.data &&
+      deals.data &&
+      marketOf(
+        sales.data.map((sale) => withoutHold(sale, heldId)),
+        deals.data,
+        now,
+      ),
+    [sales.data, deals.data, now, heldId],
   );
   return madeFrom([deals, sales], market);
 }

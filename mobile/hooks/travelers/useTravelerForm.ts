@@ -5,7 +5,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { BLANK_ENTRY, entryFrom, type TravelerEntry } from '@/domain/checkout/travelerEntry';
+import {
+  BLANK_ENTRY,
+  entryFrom,
+  profileFor,
+  type TravelerEntry,
+} from '@/domain/checkout/travelerEntry';
 import { fullName } from '@/domain/names';
 import { todayInIndia } from '@/domain/time';
 import { travelerSchema, type TravelerProfile } from '@/domain/travelers';
@@ -16,7 +21,7 @@ import { askToConfirm } from '@/mobile/store/question';
 import { forgetDraft } from '@/mobile/store/reviewDraft';
 import { showToast } from '@/mobile/store/toast';
 
-import { useDeleteTraveler, useSaveTraveler } from './useTravelers';
+import { useDeleteTraveler, useSaveTraveler, useTravelers } from './useTravelers';
 
 const words = strings.travelers;
 const entrySchema = z.preprocess(
@@ -36,6 +41,7 @@ export function useTravelerForm(profile: TravelerProfile | undefined) {
     resolver: zodResolver(entrySchema),
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const others = (useTravelers().data ?? []).filter((saved) => saved.id !== id);
   const saving = useSaveTraveler();
   const deleting = useDeleteTraveler();
 
@@ -58,7 +64,9 @@ export function useTravelerForm(profile: TravelerProfile | undefined) {
   return {
     form,
     save: form.handleSubmit((traveler) =>
-      saving.mutate({ ...traveler, id }, { onSuccess: () => leave(words.saved) }),
+      profileFor({ ...traveler, profileId: null }, others)
+        ? form.setError('firstName', { message: words.fields.alreadySaved })
+        : saving.mutate({ ...traveler, id }, { onSuccess: () => leave(words.saved) }),
     ),
     remove,
     isSaving: saving.isPending,
