@@ -8,16 +8,8 @@ import { selectionSchema, supplierId } from './booking/selection';
 import type { BusResult, SeatMap } from './buses/offer';
 import { busQuery } from './buses/query';
 import { plainDigits } from './digits';
-import {
-  clockField,
-  couponField,
-  dateField,
-  idField,
-  line,
-  orNull,
-  paragraph,
-  phoneField,
-} from './fields';
+import { editedClock, editedDate } from './editedFields';
+import { couponField, idField, line, orNull, paragraph, phoneField } from './fields';
 import type { FlightOffer } from './flights/offer';
 import { flightQuery } from './flights/query';
 import type { HotelDetail, HotelResults } from './hotels/offer';
@@ -77,8 +69,8 @@ const cancelInput = onBooking.extend({ acceptedRefundPaise: paise });
 const departure = z.object({
   packageId: idField,
   optionId: idField,
-  date: dateField,
-  time: clockField,
+  date: editedDate,
+  time: editedClock,
 });
 const signInCode = z
   .string()
@@ -166,6 +158,8 @@ export const contract = {
       'agent',
       z.object({ id: idField, status: z.enum(ENQUIRY_STATUSES) }),
     ),
+    /** A traveler's latest bookings. */
+    bookingsOf: returning<Booking[]>()('agent', z.object({ phone: phoneField })),
     booking: returning<Booking>()('agent', onBooking),
     cancelBooking: returning<CancelResult>()('agent', cancelInput),
     /** Goes ahead at once if nothing is due; otherwise the traveler is asked to pay. */

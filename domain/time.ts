@@ -39,9 +39,8 @@ export function shiftTime(time: LocalTime, milliseconds: number): LocalTime {
   return localTimeAt(instantOf(time) + milliseconds, offsetMinutesOf(time));
 }
 
-export function todayInIndia(now: Instant): PlainDate {
-  return dateOf(localTimeAt(now, INDIA_OFFSET_MINUTES));
-}
+export const timeInIndia = (now: Instant): LocalTime => localTimeAt(now, INDIA_OFFSET_MINUTES);
+export const todayInIndia = (now: Instant): PlainDate => dateOf(timeInIndia(now));
 
 /** Today on the calendar of the place that this time belongs to. */
 export function todayAt(place: LocalTime, now: Instant): PlainDate {

@@ -1,5 +1,6 @@
 import { formatRupees } from '../money';
 import type { Message } from '../notices';
+import { clockOf, timeInIndia } from '../time';
 import { formatTime } from '../timeWords';
 import type { Booking, Refund } from './booking';
 import { outlineOf } from './offer';
@@ -58,8 +59,9 @@ function refundMessage(refund: Refund, before: Booking, after: Booking): Message
 
 function changeMessage(before: Booking, after: Booking): Message | null {
   const { change } = after;
-  if (change?.byAgent && change.revision !== before.change?.revision && amountDue(after)) {
-    const body = `${describe(change)}. Open the booking and pay ${formatRupees(amountDue(after))} before the hold runs out.`;
+  if (change?.byAgent && change.revision !== before.change?.revision && change.expiresAt) {
+    const deadline = clockOf(timeInIndia(change.expiresAt));
+    const body = `${describe(change)}. Open the booking and pay ${formatRupees(amountDue(after))} by ${deadline}, India time.`;
     return { kind: 'support', title: 'Your change is ready', body };
   }
   const wasDropped = before.change?.paidAt && !change && after.revision === before.revision;

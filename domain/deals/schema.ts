@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { MODES } from '../booking/offer';
-import { couponField, dateField, idField, line, orNull } from '../fields';
+import { editedDate, keyword, percentage, whole } from '../editedFields';
+import { couponField, idField, line, orNull } from '../fields';
 import type { Point } from '../places/distance';
 
 const MAX_HOTEL_DISCOUNT_PCT = 30;
@@ -11,18 +12,18 @@ const placeName = orNull(line(80));
 export const dealSchema = z
   .strictObject({
     id: idField,
-    mode: z.enum(MODES),
+    mode: keyword(MODES, (mode) => mode.replace('excursion', 'package')),
     title: line(80),
     /** A deal with no code is automatic. */
     code: orNull(couponField),
-    discountPct: z.number().positive().max(100),
+    discountPct: percentage(100).refine(Boolean, 'Takes nothing off'),
     /** Whole rupees. */
-    maxDiscount: z.int().positive(),
+    maxDiscount: whole(1, 1_000_000),
     /** Both days count, on India's calendar. */
-    validFrom: dateField,
-    validTo: dateField,
+    validFrom: editedDate,
+    validTo: editedDate,
     appOnly: z.boolean().default(false),
-    earlyBirdDays: orNull(z.int().positive().max(365)),
+    earlyBirdDays: orNull(whole(1, 365)),
     lastMinute: z.boolean().default(false),
     /** Limits the deal to one destination. */
     onlyIn: placeName,
@@ -33,6 +34,11 @@ export const dealSchema = z
   .refine((deal) => deal.validFrom <= deal.validTo, {
     path: ['validTo'],
     error: 'The last day is before the first',
+    when: ({ issues }) => !issues.length,
+  })
+  .refine((deal) => !(deal.earlyBirdDays && deal.lastMinute), {
+    path: ['lastMinute'],
+    error: 'A deal cannot be both early-bird and last-minute',
   })
   .refine((deal) => deal.mode !== 'hotel' || deal.discountPct <= MAX_HOTEL_DISCOUNT_PCT, {
     path: ['discountPct'],

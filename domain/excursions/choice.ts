@@ -1,3 +1,4 @@
+import { freeUntil, policyBefore } from '../booking/policy';
 import type { SelectionOf } from '../booking/selection';
 import { sumOf } from '../money';
 import type { Price } from '../pricing';
@@ -27,6 +28,8 @@ export interface Choice {
   date: PlainDate;
   starts: (Start & { hasRoom: boolean })[];
   start: Start | undefined;
+  /** The excursion has free cancellation, but this start is too soon for it. */
+  missesFreeCancellation: boolean;
   /** Offered when this date has no room. */
   nextFree: Start | undefined;
   /** Present once there is something that can be booked. */
@@ -68,6 +71,7 @@ export function choiceOf(
   const freeAt = (wanted?: string) => free.find(({ time }) => time === wanted);
   const start = picks.time ? freeAt(picks.time) : (freeAt(picks.likedTime) ?? free[0]);
   const problem = partyProblem(option, party);
+  const policy = start ? policyBefore(start.at, excursion.cancellation) : [];
 
   return {
     option,
@@ -77,6 +81,7 @@ export function choiceOf(
     date,
     starts,
     start,
+    missesFreeCancellation: policy[0]?.refundPct === 100 && !freeUntil(policy, market.now),
     nextFree: free.length ? undefined : (freeFrom(date) ?? freeFrom(today)),
     order:
       start && !problem

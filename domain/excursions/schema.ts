@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { clockField, dateField, line, orNull, paragraph, phoneField, rupeesField } from '../fields';
+import { editedClock, editedDate, keyword, percentage, whole } from '../editedFields';
+import { line, orNull, paragraph, phoneField, rupeesField } from '../fields';
 import { CATEGORIES } from './categories';
 import { MAX_PARTY } from './party';
 import { WEEKDAYS } from './schedule';
@@ -9,10 +10,11 @@ import { WEEKDAYS } from './schedule';
 const slug = z
   .string()
   .trim()
+  .toLowerCase()
   .regex(/^[a-z0-9][a-z0-9-]{0,47}$/, 'Use up to 48 lower-case letters, digits and dashes');
 const rupees = z.union([z.number().transform(String), z.string()]).pipe(rupeesField);
 const lines = z.array(line(200)).max(20).default([]);
-const age = z.int().min(0).max(120);
+const age = whole(0, 120);
 
 const withDistinctIds = <T extends z.ZodType<{ id: string }>>(item: T, max: number) =>
   z
@@ -43,26 +45,26 @@ const option = z
     id: slug,
     name: line(60),
     description: line(200),
-    kind: z.enum(['shared', 'private']),
+    kind: keyword(['shared', 'private']),
     /** Rupees for the whole party before tax. Each party then takes one place. */
     groupPrice: orNull(rupees),
     /** Places on each departure. */
-    capacity: z.int().min(1).max(5000),
-    minParty: z.int().min(1).max(MAX_PARTY).default(1),
-    maxParty: z.int().min(1).max(MAX_PARTY).default(10),
+    capacity: whole(1, 5000),
+    minParty: whole(1, MAX_PARTY).default(1),
+    maxParty: whole(1, MAX_PARTY).default(10),
     tickets: withDistinctIds(ticketType, 6),
     weekdays: z
-      .array(z.enum(WEEKDAYS))
+      .array(keyword(WEEKDAYS, (day) => day.slice(0, 3)))
       .min(1)
       .default([...WEEKDAYS]),
     startTimes: z
-      .array(clockField)
+      .array(editedClock)
       .min(1)
       .max(24)
       .overwrite((times) => [...new Set(times)].sort()),
     /** Repeats each year, and may run over New Year. */
     season: orNull(z.strictObject({ from: monthDay, to: monthDay })),
-    closedDates: z.array(dateField).max(120).default([]),
+    closedDates: z.array(editedDate).max(120).default([]),
   })
   .refine(({ minParty, maxParty }) => minParty <= maxParty, {
     path: ['maxParty'],
@@ -74,6 +76,10 @@ const option = z
   })
   .transform(({ groupPrice, ...rest }) => ({ ...rest, groupPricePaise: groupPrice }));
 
+// Phones refuse plain http, except from a computer on their own network.
+const LOADABLE = /^(https:|http:\/\/(localhost|(127|10|172|192)\.[\d.]+)[:/])/;
+const picture = z.url().max(500).regex(LOADABLE, 'Use an https address');
+
 const listing = {
   id: slug,
   title: line(90),
@@ -81,7 +87,7 @@ const listing = {
   destination: line(80),
   summary: line(200),
   description: paragraph(3000).min(1),
-  images: z.array(z.url({ protocol: /^https?$/ }).max(500)).max(10),
+  images: z.array(picture).max(10).default([]),
   highlights: lines,
   included: lines,
   notIncluded: lines,
@@ -90,10 +96,10 @@ const listing = {
 /** An excursion as an editor writes it. */
 export const excursionSchema = z.strictObject({
   ...listing,
-  category: z.enum(CATEGORIES),
-  durationMinutes: z.int().min(10).max(2880),
+  category: keyword(CATEGORIES),
+  durationMinutes: whole(10, 2880),
   stops: z
-    .array(z.strictObject({ name: line(80), note: line(240), minutes: orNull(z.int().positive()) }))
+    .array(z.strictObject({ name: line(80), note: line(240), minutes: orNull(whole(1, 2880)) }))
     .max(20)
     .default([]),
   whatToBring: lines,
@@ -108,7 +114,7 @@ export const excursionSchema = z.strictObject({
   }),
   hotelPickup: z.boolean().default(false),
   pickupPoints: withDistinctIds(
-    z.strictObject({ id: slug, name: line(100), minutesBefore: z.int().min(0).max(300) }),
+    z.strictObject({ id: slug, name: line(100), minutesBefore: whole(0, 300) }),
     20,
   ).default([]),
   questions: withDistinctIds(
@@ -123,14 +129,12 @@ export const excursionSchema = z.strictObject({
   ).default([]),
   operator: z.strictObject({ name: line(80), phone: phoneField }),
   options: withDistinctIds(option, 8).min(1),
-  taxPct: z.number().min(0).max(50),
+  taxPct: percentage(50),
   /** Sales close this long before the start. */
-  cutoffMinutes: z.int().min(0).max(20160).default(120),
+  cutoffMinutes: whole(0, 20160).default(120),
   /** Empty for non-refundable. */
   cancellation: z
-    .array(
-      z.strictObject({ hoursBefore: z.int().min(0).max(2160), refundPct: z.int().min(1).max(100) }),
-    )
+    .array(z.strictObject({ hoursBefore: whole(0, 2160), refundPct: whole(1, 100) }))
     .max(5),
 });
 
@@ -138,7 +142,7 @@ export const excursionSchema = z.strictObject({
 export const holidaySchema = z
   .strictObject({
     ...listing,
-    nights: z.int().min(1).max(60),
+    nights: whole(1, 60),
     /** Rupees a head. */
     fromPrice: rupees,
     days: z.array(z.strictObject({ title: line(80), note: line(400) })).max(61),

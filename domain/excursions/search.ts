@@ -18,10 +18,18 @@ export interface Search {
   terms: string[][];
   /** What is being looked for, when that is not what was typed. */
   readAs: string | null;
+  /** The destinations that were named, if any. */
+  within: string[];
 }
 
 /** Dive, diving; raft, rafting; trek, trekking. */
 const stemOf = (word: string) => word.replace(/(...)(?:ing|e)$/, '$1').replace(/(.)\1$/, '$1');
+
+const SAME_THING = [
+  ['scuba', 'dive'],
+  ['hike', 'trek'],
+  ['bike', 'cycle', 'bicycle'],
+].map((words) => words.map(stemOf));
 
 const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
 const lettersOf = (word: string) => [...word].sort().join('');
@@ -80,7 +88,10 @@ function readWord(word: string, known: readonly string[], areas: readonly Area[]
   if (!keyword) return readingOf(word);
   const alike = known.filter((each) => each[0] === keyword[0]);
   const stem = stemOf(keyword);
-  const forms = alike.filter((each) => each.startsWith(stem) && stemOf(each) === stem);
+  const stems = SAME_THING.find((group) => group.includes(stem)) ?? [stem];
+  const forms = known.filter((each) =>
+    stems.some((one) => each.startsWith(one) && stemOf(each) === one),
+  );
   if (forms.length) return { meant: word, terms: [forms] };
 
   const place = placeNamed(word);
@@ -91,6 +102,7 @@ function readWord(word: string, known: readonly string[], areas: readonly Area[]
   // Many a short word is also an airport's code.
   if (place && place.kind !== 'airport') return null;
 
+  if (word.length < MIN_TYPO_LENGTH) return readingOf('');
   const guess = closestTo(keyword, alike) ?? suggestDestinations(word, areas)[0]?.destination.name;
   return readingOf(guess ?? '');
 }
@@ -114,18 +126,23 @@ export function readSearch(typed: string, vocabulary: Vocabulary, areas: readonl
   const isVisited =
     place?.kind === 'landmark' && byWord.every((each, at) => each?.meant === words[at]);
   const readings = place && !isVisited ? [readPlace(place, areas)] : byWord;
-  if (!readings.every((reading) => reading !== null)) return { terms: [], readAs: null };
+  if (!readings.every((reading) => reading !== null))
+    return { terms: [], readAs: null, within: [] };
 
   const rarity = ([commonest = '']: string[]) => commonestFirst.indexOf(commonest);
   const meant = readings.flatMap((reading) => reading.meant || []).join(' ');
   return {
     terms: readings.flatMap(({ terms }) => terms).sort((a, b) => rarity(b) - rarity(a)),
     readAs: meant && fold(meant) !== fold(typed) ? meant : null,
+    within: (place ? [place] : meant.split(' ').map((word) => placeNamed(word))).flatMap((named) =>
+      named && named.kind !== 'airport' ? (destinationCovering(areas, named)?.id ?? []) : [],
+    ),
   };
 }
 
 /** The cards that match the most terms, and whether that is all of them. */
-export function bestMatches<T extends PackageCard>(cards: readonly T[], { terms }: Search) {
+export function bestMatches<T extends PackageCard>(all: readonly T[], { terms, within }: Search) {
+  const cards = all.filter(({ destinationId }) => !within.length || within.includes(destinationId));
   const scores = cards.map(
     ({ keywords }) => terms.filter((term) => term.some((word) => keywords.includes(word))).length,
   );
@@ -148,5 +165,6 @@ export function searchHolidays(typed: string, cards: readonly HolidayCard[]): Ho
     spots: [card.centre],
   }));
   const search = readSearch(typed, vocabularyOf(cards), areas);
-  return bestMatches(cards, search).cards;
+  // A package goes to more places than the one it is filed under.
+  return bestMatches(cards, { ...search, within: [] }).cards;
 }

@@ -1,6 +1,9 @@
 import { contentSchema, type Content } from '../content';
 import type { Deal, DealPlace } from '../deals/schema';
+import { fareFor } from '../excursions/party';
 import type { ExcursionDraft, HolidayDraft } from '../excursions/schema';
+import { smallestParty } from '../excursions/starts';
+import { distanceKm } from '../places/distance';
 import { placeKinds, type Place, type PlaceKind } from '../places/place';
 import { placeCalled } from './places';
 import { refusalOf, refuseIfAny, type Problem } from './problems';
@@ -44,7 +47,14 @@ function unsoundTerms({ options, cancellation }: ExcursionDraft, index: number):
   const add = (message: string, ...path: PropertyKey[]) =>
     problems.push({ path: ['excursions', index, ...path], message });
 
-  options.forEach(({ groupPricePaise, minParty, capacity }, at) => {
+  options.forEach((option, at) => {
+    const { groupPricePaise, minParty, capacity, tickets } = option;
+    if (!fareFor(option, smallestParty(option), 0).basePaise) {
+      add('Would be free. Give a groupPrice or a ticket price', 'options', at);
+    }
+    if (groupPricePaise !== null && tickets.some(({ pricePaise }) => pricePaise)) {
+      add('Prices must be 0 where there is a groupPrice', 'options', at, 'tickets');
+    }
     if (groupPricePaise === null && capacity < minParty) {
       add('Is below minParty', 'options', at, 'capacity');
     }
@@ -97,6 +107,13 @@ export function checkContent(file: unknown): CheckedContent {
       return { ...deal, onlyIn: at('onlyIn'), opensFrom: at('opensFrom'), opensTo: at('opensTo') };
     }),
   };
+  for (const { draft, place } of checked.excursions) {
+    const { lat, lng } = draft.meetingPoint;
+    const ifSwapped = distanceKm({ lat: lng, lng: lat }, place);
+    if (distanceKm({ lat, lng }, place) <= 5 * ifSwapped) continue;
+    const path = ['excursions', content.excursions.indexOf(draft), 'meetingPoint'];
+    problems.push({ path, message: `Is nowhere near ${place.name}. Are lat and lng swapped?` });
+  }
   refuseIfAny(problems, file);
   return checked;
 }

@@ -11,6 +11,7 @@ export function conflictsWithSales(
   excursions: readonly Excursion[],
   departures: readonly Departure[],
   now: Instant,
+  published: readonly Excursion[] = [],
 ): Problem[] {
   return departures.flatMap((departure): Problem[] => {
     const { packageId, optionId, date, time, state } = departure;
@@ -30,6 +31,14 @@ export function conflictsWithSales(
     if (!startTimesOn(option, date).includes(time)) {
       const message = `Drops a departure with ${sales}. Cancel that departure first`;
       return [{ path: [...path, at, scheduleFieldThatDrops(option, departure)], message }];
+    }
+    // A group takes one place whatever its size, so its places cannot be recounted as people.
+    const earlier = published
+      .find(({ id }) => id === packageId)
+      ?.options.find(({ id }) => id === optionId);
+    if (earlier && (earlier.groupPricePaise === null) !== (option.groupPricePaise === null)) {
+      const message = `Cannot switch between per group and per person with ${sales}. Add a new option`;
+      return [{ path: [...path, at, 'groupPrice'], message }];
     }
     return option.capacity < taken
       ? [{ path: [...path, at, 'capacity'], message: `${option.capacity} is below the ${sales}` }]

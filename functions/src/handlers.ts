@@ -16,6 +16,7 @@ import { publishingActions, ratingActions } from './catalogue/actions';
 import { searchActions } from './search/actions';
 import type { Handlers } from './server';
 import { departureActions } from './staff/departures';
+import { bookingsOf } from './staff/lookups';
 import { queueActions } from './staff/queues';
 import { setRole } from './staff/roles';
 import { moveBooking } from './trips/placement';
@@ -48,6 +49,7 @@ export const handlers: { [A in Area]: Handlers<A> } = {
     ...departureActions,
     ...publishingActions,
     setRole,
+    bookingsOf,
     booking: async (server, { bookingId }) => (await BookingFile.open(server, bookingId)).booking,
     cancelBooking: async (server, { bookingId, acceptedRefundPaise }) =>
       cancel(await BookingFile.open(server, bookingId), acceptedRefundPaise),

@@ -9,6 +9,9 @@ type Props = { icon: IconName; title: string; message?: string };
 export function SignInPrompt(props: Props) {
   const requireSignIn = useRequireSignIn();
   return (
-    <EmptyState {...props} action={{ label: strings.common.signIn, onPress: requireSignIn }} />
+    <EmptyState
+      {...props}
+      action={{ label: strings.common.signIn, onPress: () => requireSignIn() }}
+    />
   );
 }

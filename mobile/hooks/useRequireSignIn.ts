@@ -9,9 +9,12 @@ import { awaitSignIn } from '@/mobile/store/signIn';
  */
 export function useRequireSignIn() {
   const navigation = useNavigation();
-  return useCallback(async (): Promise<boolean> => {
-    if (useAccountStore.getState().account) return true;
-    navigation.navigate('SignIn');
-    return awaitSignIn();
-  }, [navigation]);
+  return useCallback(
+    async (likelyPhone?: string): Promise<boolean> => {
+      if (useAccountStore.getState().account) return true;
+      navigation.navigate('SignIn');
+      return awaitSignIn(likelyPhone);
+    },
+    [navigation],
+  );
 }

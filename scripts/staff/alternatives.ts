@@ -1,6 +1,8 @@
 import type { Booking } from '@/domain/booking/booking';
+import type { Offer } from '@/domain/booking/offer';
 import type { Selection } from '@/domain/booking/selection';
 import type { BusOffer } from '@/domain/buses/offer';
+import { editedClock } from '@/domain/editedFields';
 import { arrivalOf, departureOf, type FlightOffer } from '@/domain/flights/offer';
 import type { HotelOffer } from '@/domain/hotels/offer';
 import { itemsOf } from '@/domain/itinerary/items';
@@ -8,11 +10,12 @@ import { formatRupees } from '@/domain/money';
 import { airportByCode } from '@/domain/places/search';
 import type { Price } from '@/domain/pricing';
 import { Refusal } from '@/domain/refusal';
-import { dateOf, type PlainDate } from '@/domain/time';
+import { dateOf, daysBetween, plusDays, type LocalTime, type PlainDate } from '@/domain/time';
 import { formatTime } from '@/domain/timeWords';
 
-import type { Flags } from './command';
+import { read, type Flags } from './command';
 import { call } from './connection';
+import { print } from './terminal';
 
 /** The choice with that number. Without one, the agent is shown the list to choose from. */
 function choose<T>(
@@ -22,7 +25,10 @@ function choose<T>(
   describe: (choice: T) => string,
 ): T {
   const chosen = choices[Number(typed) - 1];
-  if (chosen) return chosen;
+  if (chosen) {
+    print(`Chosen: ${describe(chosen)}`);
+    return chosen;
+  }
   if (!choices.length)
     throw new Refusal('unavailable', 'Nothing is on sale then. Try other dates.');
   const list = choices.map((choice, index) => `${index + 1}. ${describe(choice)}`);
@@ -30,6 +36,11 @@ function choose<T>(
 }
 
 const priced = (what: string, { totalPaise }: Price) => `${formatRupees(totalPaise)}  ${what}`;
+
+const refundability = ({ policy }: Offer) => (policy.length ? 'refundable' : 'non-refundable');
+
+const keepingLength = (newStart: PlainDate, start: LocalTime, end: LocalTime) =>
+  plusDays(newStart, daysBetween(dateOf(start), dateOf(end)));
 
 async function otherFlight(booked: FlightOffer, date: PlainDate, flags: Flags): Promise<Selection> {
   const [out, back] = booked.journeys;
@@ -39,12 +50,14 @@ async function otherFlight(booked: FlightOffer, date: PlainDate, flags: Flags): 
     from: airportByCode(departureOf(out).code)?.id ?? '',
     to: airportByCode(arrivalOf(out).code)?.id ?? '',
     date,
-    returnDate: back && (flags.until ?? dateOf(departureOf(back).at)),
+    returnDate:
+      back && (flags.until ?? keepingLength(date, departureOf(out).at, departureOf(back).at)),
   });
   const chosen = choose(results, 'pick', flags.pick, ({ offer, price }) =>
     priced(
       itemsOf(offer)
         .map((leg) => `${leg.flightNumber} ${formatTime(leg.start)}`)
+        .concat(refundability(offer))
         .join(', '),
       price,
     ),
@@ -54,7 +67,7 @@ async function otherFlight(booked: FlightOffer, date: PlainDate, flags: Flags): 
 
 async function otherRoom(booked: HotelOffer, checkIn: PlainDate, flags: Flags): Promise<Selection> {
   const { hotel, rooms, guests } = booked;
-  const checkOut = flags.until ?? dateOf(booked.checkOut);
+  const checkOut = flags.until ?? keepingLength(checkIn, booked.checkIn, booked.checkOut);
   const detail = await call('search', 'hotel', {
     hotelId: hotel.id,
     checkIn,
@@ -63,7 +76,7 @@ async function otherRoom(booked: HotelOffer, checkIn: PlainDate, flags: Flags): 
     guests,
   });
   const chosen = choose(detail.rooms, 'pick', flags.pick, ({ offer, price }) =>
-    priced(offer.room.name, price),
+    priced(`${offer.room.name}, ${checkIn} to ${checkOut}, ${refundability(offer)}`, price),
   );
   return { mode: 'hotel', offerId: chosen.offer.offerId };
 }
@@ -75,7 +88,7 @@ async function otherBus({ trip }: BusOffer, date: PlainDate, flags: Flags): Prom
     date,
   });
   const busTripId = choose(buses, 'pick', flags.pick, (bus) =>
-    priced(`${bus.trip.operator}, ${formatTime(bus.trip.from.at)}`, bus.price),
+    priced(`a seat, ${bus.trip.operator}, ${formatTime(bus.trip.from.at)}`, bus.price),
   ).trip.id;
   const map = await call('search', 'seatMap', { busTripId });
   const boarding = choose(
@@ -104,6 +117,6 @@ export async function alternativeTo(
     case 'bus':
       return otherBus(details, date, flags);
     case 'package':
-      return { ...selection, date, time: flags.time ?? details.time };
+      return { ...selection, date, time: read(editedClock, flags.time ?? details.time) };
   }
 }

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { Refusal } from '@/domain/refusal';
 
 export const FLAGS = {
@@ -25,4 +26,10 @@ export function oneOf<const T extends string>(typed: string, choices: readonly T
   const choice = choices.find((each) => each === typed.toLowerCase().replace(/[ -]/g, '_'));
   if (!choice) throw new Refusal('invalid', `"${typed}" is not one of ${choices.join(', ')}.`);
   return choice;
+}
+
+export function read<T>(field: z.ZodType<T>, typed: string): T {
+  const { data, error } = field.safeParse(typed);
+  if (error) throw new Refusal('invalid', `"${typed}": ${error.issues[0]?.message}`);
+  return data;
 }

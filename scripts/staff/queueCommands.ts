@@ -1,13 +1,13 @@
 import { formatRupees } from '@/domain/money';
 import { ENQUIRY_STATUSES, TICKET_STATUSES } from '@/domain/support';
-import { INDIA_OFFSET_MINUTES, localTimeAt, type Instant } from '@/domain/time';
+import { timeInIndia, type Instant } from '@/domain/time';
 import { formatTime } from '@/domain/timeWords';
 
 import { oneOf, type Command } from './command';
 import { call } from './connection';
 import { print, quoted } from './terminal';
 
-const inIndia = (at: Instant) => formatTime(localTimeAt(at, INDIA_OFFSET_MINUTES));
+const inIndia = (at: Instant) => formatTime(timeInIndia(at));
 
 export const queueCommands: Record<string, Command> = {
   tickets: {

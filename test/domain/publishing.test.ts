@@ -12,7 +12,7 @@ test.each([
   [withBoat({ id: undefined }), 'Excursion #1, id: Is missing'],
   [withBoat({ hotelPickUp: true }), `${BOAT}: Unrecognized key: "hotelPickUp"`],
   [
-    withBoat({ shared: { startTimes: ['10:00', '5pm'] } }),
+    withBoat({ shared: { startTimes: ['10:00', 'dusk'] } }),
     `${BOAT}, options["shared"].startTimes[#2]: Enter a time as HH:MM`,
   ],
   [

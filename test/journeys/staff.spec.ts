@@ -43,7 +43,7 @@ test('the first admin signs in to the staff command, publishes, and changes and 
   const { id } = await traveler.buy(await traveler.findRoom('Jaipur', day(40), day(44)));
   const shorten = ['change', id, day(40), '--until', day(41)];
   expect(await staff(...shorten)).toContain('Run it again with --pick');
-  expect(await staff(...shorten, '--pick', '1')).toContain(`Booking ${id}: modified`);
+  expect(await staff(...shorten, '--pick', '1', '--yes')).toContain(`Booking ${id}: modified`);
   expect(await staff('cancel', id)).toMatch(/Cancelling now refunds ₹[^]*Nothing was changed/);
   expect(await staff('cancel', id, '--yes')).toContain(`Booking ${id}: cancelled`);
 });

@@ -49,7 +49,8 @@ async function stagePackages(store: Store, batch: WriteBatch, content: CheckedCo
   });
 
   const updated = excursions.filter(({ id }) => stored.get(id)?.data);
-  return { excursions, updated, cards, problems };
+  const earlier = [...stored.values()].flatMap(({ data }) => (data?.isExcursion ? data : []));
+  return { excursions, updated, earlier, cards, problems };
 }
 
 async function stageDeals(store: Store, batch: WriteBatch, deals: Deal[]): Promise<Problem[]> {
@@ -57,6 +58,23 @@ async function stageDeals(store: Store, batch: WriteBatch, deals: Deal[]): Promi
   const { docs } = await store.db.collection(COLLECTIONS.deals).where('code', '!=', null).get();
   const withCodes = docs.map((doc) => doc.data() as Deal);
   return conflictsWithCodes(deals, withCodes);
+}
+
+/** An excursion deal is matched by destination, so one for "Kochi" would miss all of "Kerala". */
+async function dealsWithNothingToSell({ db }: Store, deals: Deal[], staged: Excursion[]) {
+  const problems: Problem[] = [];
+  for (const [index, { mode, onlyIn }] of deals.entries()) {
+    if (mode !== 'package' || !onlyIn) continue;
+    if (staged.some(({ destinationId }) => destinationId === onlyIn.id)) continue;
+    const there = db
+      .collection(COLLECTIONS.packageCards)
+      .where('isExcursion', '==', true)
+      .where('destinationId', '==', onlyIn.id);
+    if (!(await there.limit(1).get()).empty) continue;
+    const message = `No excursion has ${onlyIn.name} as its destination`;
+    problems.push({ path: ['deals', index, 'onlyIn'], message });
+  }
+  return problems;
 }
 
 /** Adds or replaces everything in a content file, in one write or not at all. */
@@ -72,7 +90,8 @@ export async function publish(store: Store, file: unknown): Promise<ContentCount
     refuseIfAny(
       [
         ...staged.problems,
-        ...conflictsWithSales(staged.excursions, sales, store.clock.now()),
+        ...conflictsWithSales(staged.excursions, sales, store.clock.now(), staged.earlier),
+        ...(await dealsWithNothingToSell(store, content.deals, staged.excursions)),
         ...(await stageDeals(store, batch, content.deals)),
       ],
       file,

@@ -9,6 +9,7 @@ import { startTimesOn } from '@/domain/excursions/schedule';
 import type { Package } from '@/domain/excursions/schema';
 import { sumOf } from '@/domain/money';
 import { Refusal } from '@/domain/refusal';
+import { daysBetween, todayInIndia } from '@/domain/time';
 
 import { BookingFile } from '../booking/file';
 import { settle } from '../booking/settle';
@@ -16,12 +17,17 @@ import type { Handlers, Server } from '../server';
 import { commit, putIfUnchanged, retryOnConflict, versioned } from '../versioned';
 
 const REFUNDS_AT_ONCE = 8;
+const OLDEST_DAYS = 7;
 
 const departureRef = ({ db }: Server, key: DepartureKey) =>
   db.collection(COLLECTIONS.departures).doc(departureId(key));
 
 /** The stored departure, or one on the schedule that nobody has held yet. */
 async function findDeparture(server: Server, key: DepartureKey) {
+  // Far enough back for a departure that was called off at the last moment, and no further.
+  if (daysBetween(key.date, todayInIndia(server.clock.now())) > OLDEST_DAYS) {
+    throw new Refusal('invalid', `${key.date} is over ${OLDEST_DAYS} days ago. Check the year.`);
+  }
   const stored = versioned<Departure>(await departureRef(server, key).get());
   if (stored.data) return { stored, departure: stored.data };
 

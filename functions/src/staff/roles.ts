@@ -2,6 +2,7 @@ import type { Role } from '@/domain/account';
 import { Refusal } from '@/domain/refusal';
 
 import type { Handler, Server } from '../server';
+import { uidOfPhone } from './lookups';
 
 /** Asks Auth, because the claim in a caller's token can be an hour old. */
 export async function requireRole({ auth }: Server, uid: string, needed: Role): Promise<void> {
@@ -12,11 +13,10 @@ export async function requireRole({ auth }: Server, uid: string, needed: Role): 
   }
 }
 
-export const setRole: Handler<'staff', 'setRole'> = async ({ auth }, { phone, role }, uid) => {
-  const [user] = (await auth.getUsers([{ phoneNumber: phone }])).users;
-  if (!user) throw new Refusal('not_found', `${phone} has not signed in to Padaav yet.`);
+export const setRole: Handler<'staff', 'setRole'> = async (server, { phone, role }, uid) => {
+  const theirUid = await uidOfPhone(server, phone);
   // This is also what keeps the last admin from being removed.
-  if (user.uid === uid) throw new Refusal('forbidden', 'Ask another admin to change your role.');
-  await auth.setCustomUserClaims(user.uid, role && { role });
+  if (theirUid === uid) throw new Refusal('forbidden', 'Ask another admin to change your role.');
+  await server.auth.setCustomUserClaims(theirUid, role && { role });
   return null;
 };

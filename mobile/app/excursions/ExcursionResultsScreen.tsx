@@ -7,6 +7,7 @@ import { FilterBar, type ResultsSheet } from '@/mobile/components/excursions/bro
 import { FilterSheet } from '@/mobile/components/excursions/browse/FilterSheet';
 import { NoExcursions } from '@/mobile/components/excursions/browse/NoExcursions';
 import { SortSheet } from '@/mobile/components/excursions/browse/SortSheet';
+import { DealNote } from '@/mobile/components/home/DealNote';
 import { Column } from '@/mobile/components/Layout';
 import { QueryState } from '@/mobile/components/QueryState';
 import { Screen } from '@/mobile/components/Screen';
@@ -20,7 +21,8 @@ const words = strings.excursions;
 
 export function ExcursionResultsScreen({ route }: StaticScreenProps<ExcursionResultsParams>) {
   const navigation = useNavigation();
-  const results = useResults(route.params ?? {});
+  const { dealId, ...asked } = route.params ?? {};
+  const results = useResults(asked);
   const { found, query, filters, sort } = results;
   const [sheet, setSheet] = useState<ResultsSheet | null>(null);
   const shown = (name: ResultsSheet) => ({
@@ -49,7 +51,8 @@ export function ExcursionResultsScreen({ route }: StaticScreenProps<ExcursionRes
             dated={!!filters.date}
             onRefresh={query.refetch}
             header={
-              <Column gap={2}>
+              <Column>
+                {dealId ? <DealNote dealId={dealId} /> : null}
                 {found?.note ? <Text variant="strong">{found.note}</Text> : null}
                 <Text variant="label" testID="excursion-count" aria-live="polite">
                   {filters.date

@@ -7,7 +7,8 @@ import type { Leaning } from '@/mobile/hooks/excursions/useQuote';
 import { lazyRoute } from '../lazyRoute';
 
 export type HolidaysParams = { tab?: keyof typeof strings.excursions.tabs } | undefined;
-export type ExcursionResultsParams = (ExcursionQuery & { date?: PlainDate }) | undefined;
+export type ExcursionResultsParams =
+  (ExcursionQuery & { date?: PlainDate; dealId?: string }) | undefined;
 export type PackageDetailParams = Leaning & { packageId: string };
 
 // A link that was cut short or mistyped opens without the part that makes no sense.

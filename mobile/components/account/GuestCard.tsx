@@ -21,7 +21,7 @@ export function GuestCard() {
           </Text>
         </Column>
       </Row>
-      <Button label={strings.common.signIn} onPress={requireSignIn} />
+      <Button label={strings.common.signIn} onPress={() => requireSignIn()} />
     </Card>
   );
 }

@@ -19,8 +19,10 @@ const totalOf = (booking: Booking) => (booking.change ?? booking).totalPaise;
 
 function HeldBooking({ choice, held }: { choice: CheckoutChoice; held: Booking }) {
   const booking = useCheckoutBooking(held.id).data ?? held;
+  const isCarriedSaving =
+    held.deal?.code && !held.change && held.totalPaise < choice.shownTotalPaise;
   // Once a coupon or a recheck has moved the total again, this comparison is out of date.
-  const priceNotice = totalOf(booking) === totalOf(held) && (
+  const priceNotice = !isCarriedSaving && totalOf(booking) === totalOf(held) && (
     <PriceMoved oldTotalPaise={choice.shownTotalPaise} newTotalPaise={totalOf(held)} />
   );
   return choice.changeBookingId ? (

@@ -185,6 +185,7 @@ export const excursions = {
     noOtherTime: (day: string) => `No other time has room on ${day}.`,
     notRunning: (day: string) => `This option can’t be booked for ${day}.`,
     nextFree: (day: string) => `Next free date: ${day}`,
+    tooSoonToCancel: 'This date is too soon for free cancellation.',
     pickTime: 'That time has no room for your party. Pick another.',
     travelers: 'Travelers',
     ages: (from: number, to: number | null) => {

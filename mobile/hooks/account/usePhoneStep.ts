@@ -4,13 +4,13 @@ import { contract } from '@/domain/contract';
 import { isRefusal } from '@/domain/refusal';
 import { isConnectionError } from '@/mobile/services/errors';
 import { sendCode } from '@/mobile/services/signIn';
-import { setSentCode } from '@/mobile/store/signIn';
+import { setSentCode, useSignInStore } from '@/mobile/store/signIn';
 import { useSingleMutation } from '../useSingleMutation';
 
 export function usePhoneStep() {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(contract.account.sendCode.input),
-    defaultValues: { phone: '' },
+    defaultValues: { phone: useSignInStore.getState().likelyPhone ?? '' },
   });
   const send = useSingleMutation({ mutationKey: ['sendCode'], mutationFn: sendCode });
 

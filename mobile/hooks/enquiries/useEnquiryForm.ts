@@ -51,7 +51,7 @@ export function useEnquiryForm(about: Package | null) {
   useDiscardGuard(formState.isDirty && !sending.isSuccess);
 
   const send = handleSubmit(async (values) => {
-    if (await requireSignIn()) sending.mutate(values);
+    if (await requireSignIn(values.phone)) sending.mutate(values);
   });
   return { control, sending, send };
 }

@@ -1,6 +1,7 @@
 import type { ExcursionCard } from '@/domain/excursions/cards';
 import { destinationCovering } from '@/domain/excursions/catalogue';
 import type { Category } from '@/domain/excursions/categories';
+import { keywordsOf } from '@/domain/excursions/keywords';
 import { bestMatches, fetchKeywords, readSearch } from '@/domain/excursions/search';
 import { placeById } from '@/domain/places/search';
 import { MINUTE } from '@/domain/time';
@@ -60,7 +61,7 @@ export async function findExcursions({
   category,
 }: ExcursionQuery): Promise<Found> {
   if (destinationId) return findIn(destinationId);
-  if (words) return findByWords(words);
+  if (words && keywordsOf(words).length) return findByWords(words);
   return category
     ? { title: categories[category], cards: await catalogue.readCardsOf(category) }
     : { title: results.popular, cards: await catalogue.readPopularCards(MOST_POPULAR) };

@@ -20,7 +20,7 @@ export function useOpenSearch() {
       case 'bus':
         return navigation.navigate('BusSearch', given({ from, to, date, dealId }));
       case 'package':
-        return navigation.navigate('ExcursionResults', given({ destinationId: to, date }));
+        return navigation.navigate('ExcursionResults', given({ destinationId: to, date, dealId }));
     }
   };
 }

@@ -3,6 +3,7 @@ import type { ExcursionBooking } from '@/domain/excursions/moving';
 import { formatRupees } from '@/domain/money';
 import type { PlainDate } from '@/domain/time';
 import { formatDay } from '@/domain/timeWords';
+import { Text } from '@/mobile/components/Text';
 import { strings } from '@/mobile/constants/strings';
 import { useStartCheckout } from '@/mobile/hooks/checkout/useStartCheckout';
 import { useOnline } from '@/mobile/hooks/useOnline';
@@ -42,15 +43,26 @@ export function ContinueBar({ choice, moving, onPickDate }: Props) {
   }
   const { selection, price } = order;
   return (
-    <ActionBar
-      totalLabel={moving ? words.newTotal : words.total(choice.travelers)}
-      total={formatRupees(price.totalPaise)}
-      totalNote={`${formatDay(selection.date)}, ${selection.time}`}
-      label={words.continue}
-      disabled={!online}
-      onPress={() =>
-        startCheckout({ selection, shownTotalPaise: price.totalPaise, changeBookingId: moving?.id })
-      }
-    />
+    <>
+      {choice.missesFreeCancellation && (
+        <Text variant="smallStrong" tone="warning">
+          {words.tooSoonToCancel}
+        </Text>
+      )}
+      <ActionBar
+        totalLabel={moving ? words.newTotal : words.total(choice.travelers)}
+        total={formatRupees(price.totalPaise)}
+        totalNote={`${formatDay(selection.date)}, ${selection.time}`}
+        label={words.continue}
+        disabled={!online}
+        onPress={() =>
+          startCheckout({
+            selection,
+            shownTotalPaise: price.totalPaise,
+            changeBookingId: moving?.id,
+          })
+        }
+      />
+    </>
   );
 }
