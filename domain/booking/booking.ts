@@ -1,4 +1,5 @@
 import type { Card, Contact } from '../account';
+import type { ItineraryItem } from '../itinerary/items';
 import type { Named } from '../names';
 import type { Price } from '../pricing';
 import type { Instant, LocalTime } from '../time';
@@ -113,6 +114,8 @@ export interface Booking extends Order {
   calendarId: string;
   /** Counts what calendars must treat as an update: each change, and the cancellation. */
   sequence: number;
+  /** The later flights of an earlier routing that had more of them. Absent until a change. */
+  retiredItems?: ItineraryItem[];
   cancellation: { key: string; refundPaise: number } | null;
 
   payments: Payment[];

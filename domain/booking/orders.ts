@@ -1,3 +1,4 @@
+import { itemsOf } from '../itinerary/items';
 import type { Price } from '../pricing';
 import { instantOf, MINUTE, shiftTime, type Instant } from '../time';
 import type { Booking, BookingStatus, Order, Pickup, Setback, StatusChange } from './booking';
@@ -127,6 +128,9 @@ export function confirmOrder(booking: Booking, reservation: Reservation, now: In
     pnr,
     change: null,
     sequence: booking.sequence + 1,
+    retiredItems: [...itemsOf(booking.details), ...(booking.retiredItems ?? [])].slice(
+      itemsOf(order.details).length,
+    ),
     checkedIn: [],
   };
   const refunded = refundAmount(changed, changeRefund(booking), 'cheaper_change', now);

@@ -35,7 +35,11 @@ export function seatsNow(
 }
 
 /** The picks after a tap, or null if that would pass the limit. A limit of one moves the pick. */
-export function pickSeat(picked: readonly string[], seatNo: string, limit: number): string[] | null {
+export function pickSeat(
+  picked: readonly string[],
+  seatNo: string,
+  limit: number,
+): string[] | null {
   const next = toggled(picked, seatNo);
   if (next.length <= limit) return next;
   return limit === 1 ? [seatNo] : null;

@@ -23,21 +23,21 @@ function notesOn({ start, end, from, to, travelers, facts }: PlanEntry): string 
 }
 
 /** An .ics file. Importing a later one updates the same events instead of adding more. */
-export function calendarFile({ name, entries }: Plan, now: Instant): string {
+export function calendarFile({ name, entries, retired }: Plan, now: Instant): string {
   return new ICalCalendar({
     // The library does not escape a calendar's name, so a line break there would start a property.
     name: name.replace(/\s+/g, ' '),
     method: ICalCalendarMethod.PUBLISH,
     prodId: { company: 'Padaav', product: 'Trips' },
-    events: entries.map((entry) => ({
+    events: [...entries, ...retired].map((entry) => ({
       id: entry.uid,
       sequence: entry.sequence,
       stamp: new Date(now),
-      start: new Date(instantOf(entry.start)),
+      start: new Date(instantOf(entry.pickup?.at ?? entry.start)),
       end: new Date(instantOf(entry.end)),
       summary: headlineOf(entry),
       description: notesOn(entry),
-      location: describeSpot(entry.from),
+      location: entry.pickup?.name ?? describeSpot(entry.from),
       status: entry.status === 'Cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
       transparency:
         entry.mode === 'hotel' ? ICalEventTransparency.TRANSPARENT : ICalEventTransparency.OPAQUE,

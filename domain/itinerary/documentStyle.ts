@@ -47,6 +47,9 @@ th { width: 30%; font-size: 13px; font-weight: 400 }
 .caps { font-size: 11px; font-weight: 700; letter-spacing: 1px; text-transform: uppercase }
 .caps span { float: right }
 .lead { margin: 8px 0; font-size: 15px; white-space: pre-line }
+.stub { text-align: center }
+.stub strong { font: 800 26px ui-monospace, Menlo, monospace }
+.qr { width: 180px; background: #FFFFFF; shape-rendering: crispEdges }
 .times th { width: 50%; padding: 0 }
 .times td { padding: 0 0 10px; font: 700 15px ui-monospace, Menlo, monospace }
 .button { display: block; margin: 24px 0 12px; padding: 13px; border-radius: 12px; font-weight: 700; text-align: center; text-decoration: none }

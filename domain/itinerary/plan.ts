@@ -1,8 +1,9 @@
-import type { Booking, BookingStatus } from '../booking/booking';
+import type { Booking, BookingStatus, Pickup } from '../booking/booking';
+import { sortedBy } from '../lists';
 import { fullName } from '../names';
-import { instantOf } from '../time';
 import { privateFacts, type Fact } from './facts';
 import { itemsOf, type ItineraryItem, type Spot } from './items';
+import { startRank } from './order';
 
 export type PlanStatus = 'Confirmed' | 'Being cancelled' | 'Cancelled';
 
@@ -20,36 +21,54 @@ export interface PlanEntry extends ItineraryItem {
   status: PlanStatus;
   travelers: string[];
   facts: Fact[];
+  pickup: Pickup | null;
 }
 
 /** What the share page, the text, the calendar file, the PDF and the mail are all drawn from. */
 export interface Plan {
   name: string;
   entries: PlanEntry[];
+  /** Flights that a change did away with. Only a calendar needs telling. */
+  retired: PlanEntry[];
 }
 
-function planOf(name: string, bookings: readonly Booking[], factsOf: typeof privateFacts): Plan {
-  const entries = bookings.flatMap((booking) => {
+type Private = Pick<PlanEntry, 'facts' | 'pickup'>;
+
+function planOf(
+  name: string,
+  bookings: readonly Booking[],
+  reveal: (booking: Booking) => Private,
+): Plan {
+  const entries: PlanEntry[] = [];
+  const retired: PlanEntry[] = [];
+  for (const booking of bookings) {
     const status = PLAN_STATUSES[booking.status];
-    if (!status) return [];
-    return itemsOf(booking.details).map((item, index) => ({
-      ...item,
-      uid: `${booking.calendarId}-${index}@padaav`,
-      sequence: booking.sequence,
-      status,
-      travelers: booking.travelers.map(fullName),
-      facts: factsOf(booking),
-    }));
-  });
-  return { name, entries: entries.sort((a, b) => instantOf(a.start) - instantOf(b.start)) };
+    if (!status) continue;
+    const items = itemsOf(booking.details);
+    [...items, ...(booking.retiredItems ?? [])].forEach((item, index) => {
+      const stands = index < items.length;
+      (stands ? entries : retired).push({
+        ...item,
+        ...reveal(booking),
+        uid: `${booking.calendarId}-${index}@padaav`,
+        sequence: booking.sequence,
+        status: stands ? status : 'Cancelled',
+        travelers: booking.travelers.map(fullName),
+      });
+    });
+  }
+  return { name, retired, entries: sortedBy(entries, (entry) => startRank(entry, entries)) };
 }
 
 /** For other people: names, places, times, flight numbers and status, and nothing else. */
 export const sharedPlan = (tripName: string, bookings: readonly Booking[]): Plan =>
-  planOf(tripName, bookings, () => []);
+  planOf(tripName, bookings, () => ({ facts: [], pickup: null }));
 
 export const ownPlan = (tripName: string, bookings: readonly Booking[]): Plan =>
-  planOf(tripName, bookings, privateFacts);
+  planOf(tripName, bookings, (booking) => ({
+    facts: privateFacts(booking),
+    pickup: booking.pickup,
+  }));
 
 /** "Delhi (DEL), Terminal 1" or "Santa Monica Jetty, Goa" */
 export function describeSpot({ name, city, code, detail }: Spot): string {

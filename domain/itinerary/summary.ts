@@ -2,49 +2,26 @@ import { html } from 'hono/html';
 
 import type { Booking } from '../booking/booking';
 import { isLive } from '../booking/state';
-import { formatRupees } from '../money';
-import { shareOf } from '../pricing';
-import { formatTime } from '../timeWords';
-import { documentHtml, factsMarkup, planMarkup, type Markup } from './document';
-import type { Fact } from './facts';
-import { ownPlan } from './plan';
+import { bookingMarkup } from './bookingMarkup';
+import { documentHtml } from './document';
+import { REFERENCE_NAMES } from './facts';
+import { qrDrawing } from './qr';
 
-const amount = (label: string, paise: number): Fact => ({ label, value: formatRupees(paise) });
-
-function moneyFacts({ basePaise, taxPaise, discountPaise, totalPaise, refunds }: Booking): Fact[] {
-  return [
-    amount('Base price', basePaise),
-    amount('Taxes', taxPaise),
-    ...(discountPaise ? [amount('Discount', -discountPaise)] : []),
-    amount('Total', totalPaise),
-    ...refunds.map(({ status, amountPaise }) =>
-      amount(status === 'succeeded' ? 'Refunded' : 'Being refunded', amountPaise),
-    ),
-  ];
-}
-
-function policyFacts({ details, totalPaise }: Booking): Fact[] {
-  return [
-    ...details.policy.map(({ until, refundPct }) => ({
-      label: `Until ${formatTime(until)}`,
-      value: `${formatRupees(shareOf(totalPaise, refundPct))} back`,
-    })),
-    { label: details.policy.length ? 'After that' : 'At any time', value: 'No refund' },
-  ];
-}
-
-const block = (heading: string, facts: Fact[]) =>
-  html`<h2 class="caps">${heading}</h2>
-    <section>${factsMarkup(facts)}</section>`;
-
-/** The traveler's own copy of one booking. */
-export function bookingMarkup(booking: Booking, tripName: string): Markup {
-  return html`${planMarkup(ownPlan(tripName, [booking]))} ${block('Payment', moneyFacts(booking))}
-    ${isLive(booking) && block('If you cancel', policyFacts(booking))}
-    <p>Times are local to each place.</p>`;
+function qrMarkup(code: string) {
+  const { path, viewBox } = qrDrawing(code);
+  return html`<svg class="qr" viewBox="${viewBox}"><path d="${path}" /></svg>`;
 }
 
 /** For printing, and for the PDF. */
 export function bookingSummaryHtml(booking: Booking, tripName: string): string {
-  return documentHtml(tripName, bookingMarkup(booking, tripName));
+  const { mode, pnr } = booking;
+  const stub =
+    pnr &&
+    isLive(booking) &&
+    html`<section class="stub">
+      ${mode === 'package' && qrMarkup(pnr)}
+      <p class="caps">${REFERENCE_NAMES[mode]}</p>
+      <strong>${pnr}</strong>
+    </section>`;
+  return documentHtml(tripName, html`${stub}${bookingMarkup(booking, tripName)}`);
 }

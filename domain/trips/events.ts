@@ -1,8 +1,8 @@
 import type { Booking } from '../booking/booking';
 import { isLive } from '../booking/state';
 import { itemsOf, type ItineraryItem } from '../itinerary/items';
-import { distanceKm, type Point } from '../places/distance';
-import { dateOf, instantOf, type Instant, type LocalTime } from '../time';
+import { checkOutRank, startRank } from '../itinerary/order';
+import { instantOf, type Instant, type LocalTime } from '../time';
 
 /** A moment at which the traveler has to be somewhere. */
 export interface TripEvent {
@@ -43,25 +43,9 @@ function eventsOfBooking(booking: Booking): TripEvent[] {
   });
 }
 
-const headsFor = ({ from, to }: ItineraryItem, place: Point) =>
-  to !== null && distanceKm(to, place) < distanceKm(from, place);
-
-/** A room is ready from 14:00, but nobody checks in before they land or out after they leave. */
-function rankAmong(journeys: readonly ItineraryItem[], { kind, at, item, rank }: TripEvent) {
-  if (kind === 'hotel_in') {
-    const inbound = journeys.filter(
-      (each) =>
-        [each.start, each.end].map(dateOf).includes(dateOf(at)) && headsFor(each, item.from),
-    );
-    return Math.max(rank, ...inbound.map(({ start }) => instantOf(start) + 1));
-  }
-  if (kind === 'hotel_out') {
-    const onward = journeys.filter(
-      (each) => dateOf(each.start) === dateOf(at) && !headsFor(each, item.from),
-    );
-    return Math.min(rank, ...onward.map(({ start }) => instantOf(start) - 1));
-  }
-  return rank;
+function rankAmong(items: readonly ItineraryItem[], { kind, item, rank }: TripEvent) {
+  if (kind === 'hotel_in') return startRank(item, items);
+  return kind === 'hotel_out' ? checkOutRank(item, items) : rank;
 }
 
 /** What happens in the confirmed bookings among these, in the order that it is lived. */

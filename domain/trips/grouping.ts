@@ -122,6 +122,8 @@ export function nameTrip(offers: readonly Offer[]): string {
   const flight = offers.find((offer) => itemsOf(offer)[0]?.start === opening.start);
   // A first flight may only be a connection, so its journey's end is the place.
   const arrival = flight?.mode === 'flight' ? arrivalOf(flight.journeys[0]) : opening.to;
-  const { city } = items.find(({ to }) => !to)?.from ?? arrival ?? opening.from;
+  const stay = items.find(({ to }) => !to)?.from;
+  const isStayElsewhere = stay && (!arrival || distanceKm(stay, arrival) > SAME_CITY_KM);
+  const { city } = isStayElsewhere ? stay : (arrival ?? opening.from);
   return `${city}, ${formatDate(opening.start, 'MMMM')}`;
 }

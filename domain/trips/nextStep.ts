@@ -16,7 +16,7 @@ const IMMINENT = 3 * HOUR;
 
 /** How long after its time a traveler may still be looking for the voucher. */
 const GRACE: Record<TripEvent['kind'], number> = {
-  flight: 0,
+  flight: HOUR,
   bus: 30 * MINUTE,
   excursion: HOUR,
   hotel_in: 10 * HOUR,

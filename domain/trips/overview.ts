@@ -1,6 +1,9 @@
 import type { Booking } from '../booking/booking';
 import { outlineOf } from '../booking/offer';
 import { statusAt } from '../booking/state';
+import { itemsOf } from '../itinerary/items';
+import { startRank } from '../itinerary/order';
+import { sortedBy } from '../lists';
 import { instantOf, type Instant, type LocalTime } from '../time';
 import { nameTrip } from './grouping';
 import { wasAbandoned } from './standing';
@@ -20,7 +23,6 @@ export interface TripOverview {
   isCalledOff: boolean;
 }
 
-const startOf = ({ details }: Booking) => instantOf(outlineOf(details).start);
 const earlier = (a: LocalTime, b: LocalTime) => (instantOf(b) < instantOf(a) ? b : a);
 const later = (a: LocalTime, b: LocalTime) => (instantOf(b) > instantOf(a) ? b : a);
 
@@ -30,7 +32,10 @@ export function overviewOf(
   members: readonly Booking[],
   now: Instant,
 ): TripOverview | null {
-  const bookings = [...members].sort((a, b) => startOf(a) - startOf(b));
+  const items = members.flatMap(({ details }) => itemsOf(details));
+  const bookings = sortedBy(members, ({ details }) =>
+    Math.min(...itemsOf(details).map((item) => startRank(item, items))),
+  );
   const [first] = bookings;
   if (!first) return null;
   const going = bookings.filter((each) => !['cancelled', 'failed'].includes(statusAt(each, now)));

@@ -1,5 +1,14 @@
 import type { Booking } from '../booking/booking';
-import { dateOf, HOUR, instantOf, localTime, offsetMinutesOf, plusDays } from '../time';
+import {
+  clockOf,
+  dateOf,
+  HOUR,
+  instantOf,
+  localTime,
+  offsetMinutesOf,
+  plusDays,
+  shiftTime,
+} from '../time';
 import type { Instant, LocalTime } from '../time';
 import { checkInsOf, type CheckIn } from './checkIn';
 import { eventsOf, type TripEvent } from './events';
@@ -13,7 +22,15 @@ export type TripReminder = { id: string; at: Instant; bookingId: string } & (
 export const MAX_REMINDERS = 60;
 const LAST_CALL = 3 * HOUR;
 const TIME_TO_LEAVE = HOUR;
+const MORNING = '07:00';
 const EVENING = '19:00';
+const BEDTIME = '21:30';
+
+/** A reminder that would ring in the night rings at bedtime instead. */
+function whileAwake(time: LocalTime): Instant {
+  const day = plusDays(dateOf(time), clockOf(time) < MORNING ? -1 : 0);
+  return Math.min(instantOf(time), instantOf(localTime(day, BEDTIME, offsetMinutesOf(time))));
+}
 
 function checkInReminders(booking: Booking): TripReminder[] {
   return checkInsOf(booking).flatMap((checkIn): TripReminder[] => {
@@ -27,7 +44,7 @@ function checkInReminders(booking: Booking): TripReminder[] {
         ...about,
         kind: 'check_in_closing',
         id: `${id}-closing`,
-        at: instantOf(closes) - LAST_CALL,
+        at: whileAwake(shiftTime(closes, -LAST_CALL)),
       },
     ];
   });

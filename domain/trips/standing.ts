@@ -1,9 +1,7 @@
 import type { Booking, BookingStatus } from '../booking/booking';
 import { outlineOf } from '../booking/offer';
 import {
-  canChange,
   isLive,
-  isSelfService,
   openOrder,
   openPayment,
   payableOrder,
@@ -44,10 +42,4 @@ export function historyAt(booking: Booking, now: Instant): Booking['history'] {
   const { history, status, expiresAt } = booking;
   if (expiresAt === null || statusAt(booking, now) === status) return history;
   return [...history, { status: 'failed', at: expiresAt, cause: 'expired', note: null }];
-}
-
-/** An agent can still change the return of a flight, or the end of a stay, that has begun. */
-export function canModify(booking: Booking, now: Instant): boolean {
-  if (isSelfService(booking)) return canChange(booking, now);
-  return isLive(booking) && standingOf(booking, now) !== 'completed';
 }

@@ -8,7 +8,7 @@ import { connectFirebase, type FirebaseSettings } from '@/mobile/services/fireba
 import type { PhoneServices } from '@/mobile/services/phone/types';
 import { queryClient } from '@/mobile/services/queryClient';
 import { watchAccount } from '@/mobile/services/signIn';
-import { setAccount, useAccountStore } from '@/mobile/store/account';
+import { followSession, useAccountStore } from '@/mobile/store/account';
 import { usePreferences } from '@/mobile/store/preferences';
 import { ThemedApp } from './ThemedApp';
 
@@ -34,7 +34,7 @@ export function createApp({ firebase, phone }: AppSettings) {
       void restoring.then(() => setRestored(true));
     }, []);
     // Auth has the last word, so it speaks after the remembered account is back.
-    useEffect(() => (restored ? watchAccount(setAccount) : undefined), [restored]);
+    useEffect(() => (restored ? watchAccount(followSession) : undefined), [restored]);
 
     if (!restored) return null;
     return (

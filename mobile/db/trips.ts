@@ -6,5 +6,6 @@ export type TripChanges = Partial<Pick<Trip, 'name' | 'shareEnabled' | 'shareTok
 
 export const readTrips = (userId: string) => readDocs<Trip>('trips', where('userId', '==', userId));
 
-export const updateTrip = (id: string, changes: TripChanges) =>
-  acknowledged(() => updateDoc(docRef('trips', id), changes));
+/** `onStored` also runs for a write that arrives after it was reported as timed out. */
+export const updateTrip = (id: string, changes: TripChanges, onStored: () => void) =>
+  acknowledged(() => updateDoc(docRef('trips', id), changes).then(onStored));

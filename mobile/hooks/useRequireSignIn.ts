@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useAccountStore } from '@/mobile/store/account';
+import { isSignedIn, useAccountStore } from '@/mobile/store/account';
 import { awaitSignIn } from '@/mobile/store/signIn';
 
 /**
@@ -11,7 +11,7 @@ export function useRequireSignIn() {
   const navigation = useNavigation();
   return useCallback(
     async (likelyPhone?: string): Promise<boolean> => {
-      if (useAccountStore.getState().account) return true;
+      if (isSignedIn(useAccountStore.getState())) return true;
       navigation.navigate('SignIn');
       return awaitSignIn(likelyPhone);
     },

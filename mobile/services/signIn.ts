@@ -1,4 +1,4 @@
-import { onAuthStateChanged, signInWithCustomToken, signOut as leave } from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { firebase } from './firebase';
 import { callServer } from './server';
 
@@ -18,7 +18,7 @@ export async function signInWithCode(phone: string, code: string): Promise<Accou
   return { id: user.uid };
 }
 
-export const signOut = () => leave(firebase().auth);
+export const endSession = () => signOut(firebase().auth);
 
 export const watchAccount = (listener: (account: Account | null) => void) =>
   onAuthStateChanged(firebase().auth, (user) => listener(user && { id: user.uid }));

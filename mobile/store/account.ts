@@ -2,15 +2,17 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { Refusal } from '@/domain/refusal';
 import { queryClient } from '@/mobile/services/queryClient';
-import type { Account } from '@/mobile/services/signIn';
+import { endSession, type Account } from '@/mobile/services/signIn';
 import { eraseAccountStorage, keptOnPhone } from './storage';
 
-type AccountState = { account: Account | null };
+type Remembered = { account: Account | null };
+type AccountState = Remembered & { sessionLost: boolean };
 
 /** Remembered on the phone, so that saved trips draw before Auth or the network answers. */
 export const useAccountStore = create<AccountState>()(
-  persist((): AccountState => ({ account: null }), {
-    ...keptOnPhone<AccountState>('lastAccount', 1),
+  persist((): AccountState => ({ account: null, sessionLost: false }), {
+    ...keptOnPhone<Remembered>('lastAccount', 1),
+    partialize: ({ account }) => ({ account }),
     skipHydration: true,
   }),
 );
@@ -25,8 +27,28 @@ export function currentAccountId() {
   return account.id;
 }
 
-export function setAccount(account: Account | null) {
-  if (account?.id !== useAccountStore.getState().account?.id) useAccountStore.setState({ account });
+export const isSignedIn = ({ account, sessionLost }: AccountState) =>
+  account !== null && !sessionLost;
+
+export function setAccount(next: Account | null) {
+  void useAccountStore.setState(({ account }) => ({
+    account: next?.id === account?.id ? account : next,
+    sessionLost: false,
+  }));
+}
+
+/**
+ * Auth also drops its user when its own server fails at start-up. That must not cost a traveler
+ * her vouchers, so only signing out, or in as someone else, clears the phone.
+ */
+export function followSession(account: Account | null) {
+  if (account) setAccount(account);
+  else void useAccountStore.setState({ sessionLost: true });
+}
+
+export async function signOut() {
+  await endSession();
+  setAccount(null);
 }
 
 /** Runs `wipe` whenever an account leaves this phone. A guest signing in keeps everything. */

@@ -53,9 +53,9 @@ export function lookForBooking(id: string) {
 }
 
 /** The change shows only once the server has acknowledged it. */
-export async function changeTrip(id: string, changes: TripChanges) {
-  await updateTrip(id, changes);
-  edit(({ trips }) => ({
-    trips: trips.map((trip) => (trip.id === id ? { ...trip, ...changes } : trip)),
-  }));
-}
+export const changeTrip = (id: string, changes: TripChanges) =>
+  updateTrip(id, changes, () =>
+    edit(({ trips }) => ({
+      trips: trips.map((trip) => (trip.id === id ? { ...trip, ...changes } : trip)),
+    })),
+  );

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { ResultOf } from '@/domain/contract';
-import { useAccountStore } from './account';
+import { isSignedIn, useAccountStore } from './account';
 
 export type SentCode = ResultOf<'account', 'sendCode'>;
 
@@ -22,6 +22,6 @@ export function awaitSignIn(likelyPhone?: string) {
 }
 
 export function endSignIn() {
-  useSignInStore.getState().asker?.(useAccountStore.getState().account !== null);
+  useSignInStore.getState().asker?.(isSignedIn(useAccountStore.getState()));
   useSignInStore.setState({ sent: null, asker: null, likelyPhone: undefined });
 }

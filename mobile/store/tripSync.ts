@@ -1,3 +1,4 @@
+import { MINUTE } from '@/domain/time';
 import { wasAbandoned } from '@/domain/trips/standing';
 import {
   readBookingUpdates,
@@ -35,6 +36,8 @@ class TripSync {
   private saving = Promise.resolve();
   private syncing: Promise<void> | undefined;
   private isWanted = false;
+  private retry: ReturnType<typeof setTimeout> | undefined;
+  private failures = 0;
 
   constructor(accountId: string) {
     this.accountId = accountId;
@@ -44,6 +47,7 @@ class TripSync {
 
   stop() {
     this.stopped = true;
+    clearTimeout(this.retry);
     this.stopWatching?.();
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }
@@ -91,6 +95,15 @@ class TripSync {
       }
     }
     this.syncing = undefined;
+    this.retryIfFailed();
+  }
+
+  // A weak signal comes back without the phone ever having said that it was offline.
+  private retryIfFailed() {
+    clearTimeout(this.retry);
+    this.failures = store.getState().syncError ? this.failures + 1 : 0;
+    if (!this.failures) return;
+    this.retry = setTimeout(() => void this.sync(), Math.min(MINUTE, 1000 * 2 ** this.failures));
   }
 
   private watch() {

@@ -1,9 +1,20 @@
 import { checkInsOf, checkInStage } from '@/domain/trips/checkIn';
 
-import { aBooking, aJourney, aSegment, CRUISE, FLIGHT, flightOffer, inIndia, OUT, timeIn } from '../support/tripSamples';
+import {
+  aBooking,
+  aJourney,
+  aSegment,
+  CRUISE,
+  FLIGHT,
+  flightOffer,
+  inIndia,
+  OUT,
+  timeIn,
+} from '../support/tripSamples';
 
 const checkInFor = (journey) => checkInsOf(aBooking('flight', flightOffer(journey)))[0];
-const phasesAt = (booking, when) => checkInsOf(booking).map((checkIn) => checkInStage(checkIn, inIndia(when)).phase);
+const phasesAt = (booking, when) =>
+  checkInsOf(booking).map((checkIn) => checkInStage(checkIn, inIndia(when)).phase);
 
 test.each([
   ['08 11:29', 'waiting', 'waiting'],
@@ -25,7 +36,10 @@ test('a flight home from abroad has the international window, on that airport’
 
 test('a domestic hop that connects abroad checks in as international, with the first airline', () => {
   const { window, url } = checkInFor(
-    aJourney(aSegment('Goa', '10 08:00', 'Mumbai', '10 09:10'), aSegment('Mumbai', '10 13:00', 'Dubai', '10 14:45', ['EK', 'Emirates'])),
+    aJourney(
+      aSegment('Goa', '10 08:00', 'Mumbai', '10 09:10'),
+      aSegment('Mumbai', '10 13:00', 'Dubai', '10 14:45', ['EK', 'Emirates']),
+    ),
   );
   expect(window.opens).toBe(timeIn('Goa', '09 08:00'));
   expect(url).toContain('goindigo');
@@ -33,14 +47,18 @@ test('a domestic hop that connects abroad checks in as international, with the f
 
 test('the supplier’s own window and page win over the airline table', () => {
   const checkInWindow = { opensMinutesBefore: 120, closesMinutesBefore: 45 };
-  expect(checkInFor({ ...OUT, checkInWindow, checkInUrl: 'https://air.example/in' })).toMatchObject({
-    window: { opens: timeIn('Delhi', '10 09:30'), closes: timeIn('Delhi', '10 10:45') },
-    url: 'https://air.example/in',
-  });
+  expect(checkInFor({ ...OUT, checkInWindow, checkInUrl: 'https://air.example/in' })).toMatchObject(
+    {
+      window: { opens: timeIn('Delhi', '10 09:30'), closes: timeIn('Delhi', '10 10:45') },
+      url: 'https://air.example/in',
+    },
+  );
 });
 
 test('no window is claimed for an airline that is not listed', () => {
-  const checkIn = checkInFor(aJourney(aSegment('Delhi', '10 11:30', 'Goa', '10 14:10', ['ZZ', 'Zed Air'])));
+  const checkIn = checkInFor(
+    aJourney(aSegment('Delhi', '10 11:30', 'Goa', '10 14:10', ['ZZ', 'Zed Air'])),
+  );
   expect(checkIn).toMatchObject({ window: null, url: null });
   expect(checkInStage(checkIn, inIndia('09 12:00'))).toEqual({ phase: 'unknown' });
 });

@@ -1,8 +1,18 @@
 import { MAX_REMINDERS, remindersFor } from '@/domain/trips/reminders';
 
-import { aBooking, BOOKED_AT, CRUISE, cruiseOffer, FLIGHT, inIndia, STAY, timeIn } from '../support/tripSamples';
+import {
+  aBooking,
+  BOOKED_AT,
+  CRUISE,
+  cruiseOffer,
+  FLIGHT,
+  inIndia,
+  STAY,
+  timeIn,
+} from '../support/tripSamples';
 
-const due = (bookings, now = BOOKED_AT) => remindersFor(bookings, now).map(({ kind, at }) => [kind, at]);
+const due = (bookings, now = BOOKED_AT) =>
+  remindersFor(bookings, now).map(({ kind, at }) => [kind, at]);
 
 test('a trip reminds of each check-in window and of the excursion', () => {
   expect(due([CRUISE, STAY, FLIGHT])).toEqual([
@@ -17,7 +27,12 @@ test('a trip reminds of each check-in window and of the excursion', () => {
 
 test('nothing is due for what is past, cancelled or already done', () => {
   expect(due([CRUISE], inIndia('11 16:31'))).toEqual([]);
-  expect(due([{ ...CRUISE, status: 'cancelled' }, { ...FLIGHT, checkedIn: [0, 1] }])).toEqual([]);
+  expect(
+    due([
+      { ...CRUISE, status: 'cancelled' },
+      { ...FLIGHT, checkedIn: [0, 1] },
+    ]),
+  ).toEqual([]);
 });
 
 test('an excursion abroad reminds by its own evening, and an hour before the pickup', () => {

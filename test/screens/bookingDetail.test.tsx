@@ -4,12 +4,24 @@ import { completeCancel, refuseCancel, requestCancel } from '@/domain/booking/ca
 import { beginChange } from '@/domain/booking/changes';
 import { recordRefund } from '@/domain/booking/refunds';
 import { bestPrice } from '@/domain/pricing';
-import { aHold, BOOKED_AT, BUS, CRUISE, cruiseOffer, FLIGHT, inIndia, STAY, timeIn, withPayment } from '../support/tripSamples';
+import {
+  aHold,
+  BOOKED_AT,
+  BUS,
+  CRUISE,
+  cruiseOffer,
+  FLIGHT,
+  inIndia,
+  STAY,
+  timeIn,
+  withPayment,
+} from '../support/tripSamples';
 import { answering, button, openTrips, timePassesTo } from './support/trips';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
-const openBooking = (booking, options = {}) => openTrips(`/booking/${booking.id}`, { bookings: [booking], ...options });
+const openBooking = (booking, options = {}) =>
+  openTrips(`/booking/${booking.id}`, { bookings: [booking], ...options });
 const ticket = () => screen.findByTestId('ticket');
 
 test('a voucher has what the day needs, and its files are made with no signal', async () => {
@@ -17,11 +29,21 @@ test('a voucher has what the day needs, and its files are made with no signal', 
   const { user, phone, setOnline } = await openBooking({ ...CRUISE, pickup });
   expect(await screen.findByLabelText('Voucher QR code')).toBeOnTheScreen();
   await setOnline(false);
-  for (const text of ['Under the bridge, at the blue gate.', 'Be there by 11 Feb 16:45', 'Visa ending 4242']) {
+  for (const text of [
+    'Under the bridge, at the blue gate.',
+    'Be there by 11 Feb 16:45',
+    'Visa ending 4242',
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 
-  for (const name of ['Copy Voucher K7QD-3MXP', /Call River Boats/, 'Add to calendar', 'Send as PDF', 'Print']) {
+  for (const name of [
+    'Copy Voucher K7QD-3MXP',
+    /Call River Boats/,
+    'Add to calendar',
+    'Send as PDF',
+    'Print',
+  ]) {
     await user.press(await button(name));
   }
   expect(setStringAsync).toHaveBeenLastCalledWith('K7QD-3MXP');
@@ -63,7 +85,9 @@ describe('check-in', () => {
   test('a traveler with one name gets it as the surname, and the PNR is copied on the way out', async () => {
     const travelers = [{ firstName: 'Meena', lastName: '', label: 'Adult' }];
     const { user, phone } = await openBooking({ ...FLIGHT, travelers }, { at: '09 08:00' });
-    expect(within(await outbound()).getByRole('button', { name: 'Copy Surname Meena' })).toBeOnTheScreen();
+    expect(
+      within(await outbound()).getByRole('button', { name: 'Copy Surname Meena' }),
+    ).toBeOnTheScreen();
     await user.press(await button('Check in with IndiGo'));
     expect(setStringAsync).toHaveBeenLastCalledWith('X4T9LB');
     expect(phone.openLink).toHaveBeenCalledWith('https://www.goindigo.in/web-check-in.html');
@@ -73,36 +97,52 @@ describe('check-in', () => {
 describe('cancelling', () => {
   test('a refund that fell while the sheet was open has to be accepted again', async () => {
     const cancel = jest.fn(({ acceptedRefundPaise }) => {
-      const booking = completeCancel(requestCancel(CRUISE, acceptedRefundPaise, Date.now()), Date.now());
+      const booking = completeCancel(
+        requestCancel(CRUISE, acceptedRefundPaise, Date.now()),
+        Date.now(),
+      );
       return booking === CRUISE
         ? { outcome: 'refund_changed', refundPaise: 50_000, booking }
         : { outcome: 'accepted', booking: answering(booking) };
     });
-    const { user } = await openBooking(CRUISE, { at: '10 17:25', calls: { 'bookings.cancel': cancel } });
+    const { user } = await openBooking(CRUISE, {
+      at: '10 17:25',
+      calls: { 'bookings.cancel': cancel },
+    });
     await user.press(await button(/Cancel booking/));
     await timePassesTo('10 17:31');
     await user.press(await button('Cancel and refund ₹1,000'));
     expect(await screen.findByText(/changed from ₹1,000 to ₹500/)).toBeOnTheScreen();
 
     await user.press(await button('Cancel and refund ₹500'));
-    expect(await screen.findByTestId('refund')).toHaveTextContent(/₹500.*On its way.*Sending to Visa ending 4242/);
+    expect(await screen.findByTestId('refund')).toHaveTextContent(
+      /₹500.*On its way.*Sending to Visa ending 4242/,
+    );
     expect(await ticket()).toHaveTextContent(/Cancelled.*No longer valid/);
     expect(screen.queryByLabelText('Voucher QR code')).toBeNull();
 
     const { booking } = cancel.mock.results[1].value;
     await act(async () => answering(recordRefund(booking, 'cruise_r1', 'succeeded', Date.now())));
-    await waitFor(() => expect(screen.getByTestId('refund')).toHaveTextContent(/Refunded.*Sent to Visa/));
+    await waitFor(() =>
+      expect(screen.getByTestId('refund')).toHaveTextContent(/Refunded.*Sent to Visa/),
+    );
   });
 
   test('when the hotel refuses, the booking stands and says why', async () => {
-    const refused = refuseCancel(requestCancel(STAY, 1_200_000, BOOKED_AT), 'Festival dates are final.', BOOKED_AT);
+    const refused = refuseCancel(
+      requestCancel(STAY, 1_200_000, BOOKED_AT),
+      'Festival dates are final.',
+      BOOKED_AT,
+    );
     const { user } = await openBooking(STAY, {
       calls: { 'bookings.cancel': () => ({ outcome: 'accepted', booking: answering(refused) }) },
     });
     await user.press(await button(/Cancel booking/));
     await user.press(await button('Cancel and refund ₹12,000'));
     await waitFor(() =>
-      expect(screen.getByTestId('history')).toHaveTextContent(/Cancellation requested.*Booking kept.*Festival dates are final/),
+      expect(screen.getByTestId('history')).toHaveTextContent(
+        /Cancellation requested.*Booking kept.*Festival dates are final/,
+      ),
     );
     expect(await ticket()).toHaveTextContent(/Confirmed/);
   });
@@ -128,7 +168,13 @@ describe('what is not confirmed yet', () => {
 
   test('a pending change can be dropped, and the voucher holds meanwhile', async () => {
     const offer = cruiseOffer('13 09:00');
-    const request = { requestId: 'change', byAgent: false, travelers: [], offer, price: bestPrice(offer, []) };
+    const request = {
+      requestId: 'change',
+      byAgent: false,
+      travelers: [],
+      offer,
+      price: bestPrice(offer, []),
+    };
     const { user } = await openBooking(beginChange(CRUISE, request, inIndia('01 10:00')), {
       calls: { 'checkout.release': () => answering(CRUISE) },
     });

@@ -131,20 +131,28 @@ test('a total that differs from the one in the results is pointed out', async ()
 test('a clash warns without blocking, and a shared trip gains the booking only if asked', async () => {
   const earlier = aSeller();
   earlier.book();
+  const details = { ...earlier.booking.details, title: 'Bazaar walk' };
   const seller = aSeller();
   const trips = [
     { id: 'jaipur', userId: TRAVELER.id, name: 'Jaipur with Amma', shareEnabled: true },
   ];
   const { user } = await openReview(seller, {
-    docs: { trips, bookings: [{ ...earlier.booking, tripId: 'jaipur' }] },
+    docs: { trips, bookings: [{ ...earlier.booking, details, tripId: 'jaipur' }] },
   });
 
-  await screen.findByText(/Overlaps Amber Fort walk/);
+  await screen.findByText(/Overlaps Bazaar walk/);
   const optIn = await screen.findByRole('checkbox', { name: /Jaipur with Amma/ });
   expect(optIn).not.toBeChecked();
   await user.press(optIn);
   await user.press(await findButton('Continue'));
   expect((await reviewSent(seller)).joinsSharedTrip).toBe('jaipur');
+});
+
+test('booking the very same thing again is pointed out', async () => {
+  const earlier = aSeller();
+  earlier.book();
+  await openReview(aSeller(), { docs: { bookings: [earlier.booking] } });
+  expect(await screen.findByText('You already have this in My trips')).toBeOnTheScreen();
 });
 
 test('the hold runs out by the server’s clock, and starting again keeps what was typed', async () => {

@@ -1,6 +1,16 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { abandonOrder } from '@/domain/booking/orders';
-import { aHold, aTrip, BOOKED_AT, BUS, CRUISE, cruiseOffer, FLIGHT, inIndia, STAY } from '../support/tripSamples';
+import {
+  aHold,
+  aTrip,
+  BOOKED_AT,
+  BUS,
+  CRUISE,
+  cruiseOffer,
+  FLIGHT,
+  inIndia,
+  STAY,
+} from '../support/tripSamples';
 import { backend, openApp, TRAVELER } from './support';
 import { answering, button, openTrips } from './support/trips';
 
@@ -20,13 +30,27 @@ describe('My trips', () => {
   });
 
   test('bookings of every mode are grouped per trip, under the next thing to do', async () => {
-    const { user } = await openTrips('/trips', { at: '09 08:00', bookings: [BUS, CRUISE, STAY, FLIGHT], trips: [aTrip(), COAST] });
+    const { user } = await openTrips('/trips', {
+      at: '09 08:00',
+      bookings: [BUS, CRUISE, STAY, FLIGHT],
+      trips: [aTrip(), COAST],
+    });
     const goa = within(await screen.findByLabelText('Goa, February'));
-    for (const text of ['Delhi to Goa and back', 'Palm Grove', 'River cruise', 'Check-in open', 'Tomorrow']) {
+    for (const text of [
+      'Delhi to Goa and back',
+      'Palm Grove',
+      'River cruise',
+      'Check-in open',
+      'Tomorrow',
+    ]) {
       expect(goa.getByText(text)).toBeOnTheScreen();
     }
-    expect(within(screen.getByLabelText('Down the coast')).getByText('Mumbai to Goa')).toBeOnTheScreen();
-    expect(screen.getByTestId('next-step')).toHaveTextContent(/26 h 30 min left.*Check in for your flight to Goa/);
+    expect(
+      within(screen.getByLabelText('Down the coast')).getByText('Mumbai to Goa'),
+    ).toBeOnTheScreen();
+    expect(screen.getByTestId('next-step')).toHaveTextContent(
+      /26 h 30 min left.*Check in for your flight to Goa/,
+    );
 
     await user.press(screen.getByRole('tab', { name: 'Past' }));
     expect(screen.getByText('No past trips')).toBeOnTheScreen();
@@ -82,10 +106,14 @@ describe('a trip', () => {
 
 describe('sharing', () => {
   test('the preview and the text hold no code, seat or price', async () => {
-    const { user, phone } = await openTrips('/share/goa', { bookings: [FLIGHT, CRUISE, { ...BUS, tripId: 'goa' }] });
+    const { user, phone } = await openTrips('/share/goa', {
+      bookings: [FLIGHT, CRUISE, { ...BUS, tripId: 'goa' }],
+    });
     await user.press(await button('Share as text'));
     const secrets = /X4T9LB|K7QD|B-90417|L4|₹|\+91/;
-    expect(screen.getByTestId('share-preview')).toHaveTextContent(/6E 2134.*Asha Rao.*River cruise/);
+    expect(screen.getByTestId('share-preview')).toHaveTextContent(
+      /6E 2134.*Asha Rao.*River cruise/,
+    );
     expect(screen.getByTestId('share-preview')).not.toHaveTextContent(secrets);
     expect(phone.shareText.mock.lastCall[0]).toContain('11 Feb 17:30');
     expect(phone.shareText.mock.lastCall[0]).not.toMatch(secrets);
@@ -117,11 +145,19 @@ describe('reminders', () => {
     const times = () => scheduled(phone).map(({ at }) => at);
     const busTimes = ['19 19:00', '20 20:30'].map(inIndia);
     await waitFor(() =>
-      expect(scheduled(phone)[0]).toMatchObject({ title: 'Tomorrow at 17:30: River cruise', body: 'Meet at Old Jetty', link: '/booking/cruise' }),
+      expect(scheduled(phone)[0]).toMatchObject({
+        title: 'Tomorrow at 17:30: River cruise',
+        body: 'Meet at Old Jetty',
+        link: '/booking/cruise',
+      }),
     );
 
-    await act(async () => answering({ ...CRUISE, status: 'modified', details: cruiseOffer('13 09:00') }));
-    await waitFor(() => expect(times()).toEqual([inIndia('12 19:00'), inIndia('13 08:00'), ...busTimes]));
+    await act(async () =>
+      answering({ ...CRUISE, status: 'modified', details: cruiseOffer('13 09:00') }),
+    );
+    await waitFor(() =>
+      expect(times()).toEqual([inIndia('12 19:00'), inIndia('13 08:00'), ...busTimes]),
+    );
 
     await act(async () => answering({ ...CRUISE, status: 'cancelled' }));
     await waitFor(() => expect(times()).toEqual(busTimes));

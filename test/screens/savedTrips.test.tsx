@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { abandonOrder } from '@/domain/booking/orders';
 import { NoConnection } from '@/mobile/services/network';
-import { rememberBooking } from '@/mobile/store/savedTrips';
+import { rememberBooking, useSavedTripsStore } from '@/mobile/store/savedTrips';
 import { readTripCache } from '@/mobile/store/tripCache';
 import { syncTrips } from '@/mobile/store/tripSync';
 import { aHold, BOOKED_AT, CRUISE, cruiseOffer, FLIGHT } from '../support/tripSamples';
@@ -12,15 +12,22 @@ import { answering, button, openTrips } from './support/trips';
 
 const INDEX = 'padaav.account.trips.asha';
 
-const store = (rows) => AsyncStorage.multiSet(Object.entries(rows).map(([key, value]) => [key, JSON.stringify(value)]));
-const tripKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(INDEX));
+const store = (rows) =>
+  AsyncStorage.multiSet(Object.entries(rows).map(([key, value]) => [key, JSON.stringify(value)]));
+const tripKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(INDEX));
 const savedIds = async () => (await readTripCache('asha')).bookings.map(({ id }) => id).sort();
 
 test('trips saved in format 1 open from a cold start with no network', async () => {
   await store(VERSION_1);
   const { user } = await openTrips('/trips', { online: false, bookings: [], trips: [] });
   expect(await screen.findByText(/Last updated 1 Feb 2027/)).toBeOnTheScreen();
-  const codes = { 'Delhi to Goa and back': 'X4T9LB', 'Palm Grove': 'H-552190', 'River cruise': 'K7QD-3MXP', 'Mumbai to Goa': 'B-90417' };
+  const codes = {
+    'Delhi to Goa and back': 'X4T9LB',
+    'Palm Grove': 'H-552190',
+    'River cruise': 'K7QD-3MXP',
+    'Mumbai to Goa': 'B-90417',
+  };
   for (const [title, code] of Object.entries(codes)) {
     await user.press(await screen.findByText(title));
     expect(await screen.findByText(code)).toBeOnTheScreen();
@@ -46,6 +53,29 @@ test('a refresh that fails leaves what is stored as it was', async () => {
   expect(await readTripCache('asha')).toEqual(before);
 });
 
+test('a sync that failed is tried again by itself', async () => {
+  await openTrips('/trips', { bookings: [CRUISE] });
+  backend.failure = new NoConnection();
+  await act(syncTrips);
+  const { syncedAt } = useSavedTripsStore.getState();
+  backend.failure = null;
+  await waitFor(() => expect(useSavedTripsStore.getState().syncedAt).not.toBe(syncedAt), {
+    timeout: 20_000,
+  });
+});
+
+test('a session that Auth drops by itself costs no voucher, and offers to sign in again', async () => {
+  const { user } = await openTrips('/booking/cruise', { bookings: [CRUISE] });
+  await waitFor(async () => expect(await savedIds()).toEqual(['cruise']));
+  backend.failure = new Error('permission-denied');
+  await act(async () => backend.signInAs(null));
+  await act(syncTrips);
+  expect(screen.getByText(CRUISE.pnr)).toBeOnTheScreen();
+  expect(await savedIds()).toEqual(['cruise']);
+  await user.press(await button('Sign in'));
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});
+
 test('a damaged row costs one booking, and the next sync brings it back', async () => {
   await store(VERSION_1);
   await AsyncStorage.setItem(`${INDEX}.cruise`, '{"id":"cru');
@@ -60,7 +90,11 @@ test('a format from a later release is left unread', async () => {
 });
 
 test('200 bookings are all saved, in rows far below Android’s 2 MB, without abandoned holds', async () => {
-  const many = Array.from({ length: 200 }, (_, index) => ({ ...FLIGHT, id: `flight-${index}`, tripId: `trip-${index}` }));
+  const many = Array.from({ length: 200 }, (_, index) => ({
+    ...FLIGHT,
+    id: `flight-${index}`,
+    tripId: `trip-${index}`,
+  }));
   const abandoned = abandonOrder(aHold('hold', cruiseOffer('12 09:00')), 'expired', BOOKED_AT);
   await openTrips('/profile', { bookings: [...many, abandoned] });
   await waitFor(async () => expect(await savedIds()).toEqual(many.map(({ id }) => id).sort()));

@@ -127,3 +127,28 @@ test('Jaipur 09:00 to 12:00, rescheduled twice, is one calendar event in sequenc
   expect(events.map(({ sequence }) => sequence)).toEqual([0, 1, 2]);
   expect(new Set(events.map(({ uid }) => uid)).size).toBe(1);
 });
+
+test('her own calendar starts at the pickup, and the shared one does not say where that is', async () => {
+  const { asha } = await openShop();
+  const booking = await asha.buy(aWalk(), { pickup: { kind: 'point', pointId: 'station' } });
+  const [own] = eventsIn(calendarFile(ownPlan('Jaipur', [booking]), 0));
+  expect([String(own.startDate), own.location]).toEqual([
+    '2027-03-15T02:45:00Z',
+    'Jaipur Junction',
+  ]);
+  expect(calendarFile(sharedPlan('Jaipur', [booking]), 0)).not.toContain('Junction');
+});
+
+test('a change to fewer flights cancels the calendar events that are left over', async () => {
+  const { asha, call, agent } = await openShop();
+  const there = (more) => asha.findFlight('Delhi', 'Mumbai', '2027-03-10', more);
+  const booked = await asha.buy(await there({ returnDate: '2027-03-14' }));
+  const change = { bookingId: booked.id, requestId: 'shorter', selection: await there() };
+  const changed = await call((await agent()).uid, 'staff', 'changeBooking', change);
+
+  const [before, after] = [booked, changed].map((each) =>
+    eventsIn(calendarFile(ownPlan('Trip', [each]), 0)),
+  );
+  expect(after.map(({ uid }) => uid)).toEqual(before.map(({ uid }) => uid));
+  expect(after.at(-1).component.getFirstPropertyValue('status')).toBe('CANCELLED');
+});

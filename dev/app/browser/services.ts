@@ -36,6 +36,8 @@ export const browserServices: PhoneServices = {
   DatePicker: DateInput,
   shareText: async (text) => showSharedText(text),
   shareFile: download,
+  // A download leaves no copy with the app.
+  eraseSharedFiles() {},
   sharePdf: ({ html }) => print(html),
   print,
   openLink: async (url) => void window.open(url, '_blank', 'noopener'),

@@ -7,7 +7,7 @@ import { documentHtml } from '@/domain/itinerary/document';
 import { privateFacts } from '@/domain/itinerary/facts';
 import { ownPlan } from '@/domain/itinerary/plan';
 import { reservationsOf } from '@/domain/itinerary/reservations';
-import { bookingMarkup } from '@/domain/itinerary/summary';
+import { bookingMarkup } from '@/domain/itinerary/bookingMarkup';
 import { planText } from '@/domain/itinerary/text';
 import type { Notice } from '@/domain/notices';
 

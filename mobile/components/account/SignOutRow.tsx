@@ -1,5 +1,5 @@
 import { strings } from '@/mobile/constants/strings';
-import { signOut } from '@/mobile/services/signIn';
+import { signOut } from '@/mobile/store/account';
 import { askToConfirm } from '@/mobile/store/question';
 import { showError } from '@/mobile/store/toast';
 import { IconRow } from '../IconRow';

@@ -42,7 +42,8 @@ function Flags({ booking, now }: Props) {
 /** `beside` leaves out the time, for a row that shares its line with a button. */
 export function BookingRow({ booking, now, beside }: Props & { beside?: boolean }) {
   const navigation = useNavigation();
-  const { title, start } = outlineOf(booking.details);
+  const { title, start: begins } = outlineOf(booking.details);
+  const start = booking.pickup?.at ?? begins;
   return (
     <Touchable
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}

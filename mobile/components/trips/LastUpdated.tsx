@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
 import { useOnline } from '@/mobile/hooks/useOnline';
+import { useRequireSignIn } from '@/mobile/hooks/useRequireSignIn';
 import { describeError } from '@/mobile/services/errors';
+import { isSignedIn, useAccountStore } from '@/mobile/store/account';
 import { useSavedTripsStore } from '@/mobile/store/savedTrips';
 import { syncTrips } from '@/mobile/store/tripSync';
 import { formatMoment } from '@/mobile/utils/tripWords';
@@ -13,6 +15,14 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 
 const words = strings.trips.saved;
+
+function SyncProblem({ error }: { error: unknown }) {
+  const requireSignIn = useRequireSignIn();
+  if (useAccountStore(isSignedIn))
+    return <Notice tone="warning" title={words.stale} message={describeError(error)} />;
+  const action = { label: strings.common.signIn, onPress: () => requireSignIn().then(syncTrips) };
+  return <Notice tone="warning" message={words.sessionLost} action={action} />;
+}
 
 /** When the server last vouched for what is on screen. `tight` takes up the gaps around it. */
 export function LastUpdated({ tight }: { tight?: boolean }) {
@@ -44,9 +54,7 @@ export function LastUpdated({ tight }: { tight?: boolean }) {
       </Row>
       {(hasFailed || unsaved) && (
         <Column style={styles.problems}>
-          {hasFailed && (
-            <Notice tone="warning" title={words.stale} message={describeError(syncError)} />
-          )}
+          {hasFailed && <SyncProblem error={syncError} />}
           {unsaved && <Notice tone="warning" message={words.unsaved} />}
         </Column>
       )}

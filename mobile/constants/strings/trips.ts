@@ -48,6 +48,7 @@ export const trips = {
   saved: {
     lastUpdated: (moment: string) => `Last updated ${moment}`,
     refresh: 'Refresh',
+    sessionLost: 'Your trips are safe on this phone. Sign in again to keep them up to date.',
     stale: 'Showing what is saved on your phone',
     unsaved: 'Couldn’t save this for offline use. Free up some space on your phone.',
     notHere: {
@@ -92,6 +93,7 @@ export const trips = {
     by: (clock: string) => `By ${clock}`,
     boardAt: (place: string) => `Board at ${place}`,
     meetAt: (place: string) => `Meet at ${place}`,
+    startsAt: (place: string) => `Starts at ${place}`,
     pickupFrom: (place: string, clock?: string | null) =>
       clock ? `Pickup at ${clock} from ${place}` : `Pickup from ${place}`,
   },

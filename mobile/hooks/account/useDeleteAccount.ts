@@ -5,7 +5,7 @@ import { strings } from '@/mobile/constants/strings';
 import { readBookingUpdates } from '@/mobile/db/bookingUpdates';
 import { serverNow } from '@/mobile/services/clock';
 import { callServer } from '@/mobile/services/server';
-import { signOut } from '@/mobile/services/signIn';
+import { signOut } from '@/mobile/store/account';
 import { askToConfirm } from '@/mobile/store/question';
 import { showToast } from '@/mobile/store/toast';
 import { useAccountQuery } from './useAccountQuery';

@@ -12,11 +12,18 @@ import { useSavedBookings } from './useSavedBookings';
 export function useTripReminders() {
   const { reminders } = usePhone();
   const bookings = useSavedBookings();
-  const isWanted = useUser().data?.preferences.reminders;
+  const { data: user, refetch } = useUser();
+  const isWanted = user?.preferences.reminders;
+  const unknownAtSync = useSavedTripsStore(({ syncedAt }) => !user && syncedAt);
   // A phone holds only so many, so the set is topped up each day that the app is opened.
   const syncDay = useSavedTripsStore(({ syncedAt }) => syncedAt && Math.floor(syncedAt / DAY));
 
   useEffect(() => onSignOut(() => void reminders.replaceAll([])), [reminders]);
+
+  // After a start with no signal, the first sync is the sign that the preference can be read.
+  useEffect(() => {
+    if (unknownAtSync) void refetch({ cancelRefetch: false });
+  }, [unknownAtSync, refetch]);
 
   useEffect(() => {
     // Until the trips and the preference are both known, those already scheduled stand.

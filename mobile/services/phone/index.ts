@@ -5,7 +5,7 @@ import { locate } from './location';
 import { paymentBrowser } from './paymentBrowser';
 import { PinMap } from './PinMap';
 import { reminders } from './reminders';
-import { print, shareFile, sharePdf, shareText } from './sharing';
+import { eraseSharedFiles, print, shareFile, sharePdf, shareText } from './sharing';
 import type { PhoneServices } from './types';
 
 export const phoneServices: PhoneServices = {
@@ -14,6 +14,7 @@ export const phoneServices: PhoneServices = {
   shareText,
   shareFile,
   sharePdf,
+  eraseSharedFiles,
   print,
   openLink: async (url) => void (await openURL(url)),
   paymentBrowser,

@@ -1,12 +1,21 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { SharedFile } from './types';
 
+const sharedFiles = () => new Directory(Paths.cache, 'shared');
+
+export function eraseSharedFiles() {
+  const folder = sharedFiles();
+  if (folder.exists) folder.delete();
+}
+
 /** A file's name may come from a trip's, which can hold anything. */
 function cacheFile(name: string) {
-  const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]+/g, '-'));
+  const folder = sharedFiles();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name.replace(/[\\/:*?"<>|#%]+/g, '-'));
   if (file.exists) file.delete();
   return file;
 }

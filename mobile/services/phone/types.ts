@@ -53,6 +53,8 @@ export type PhoneServices = {
   DatePicker: ComponentType<DatePickerProps>;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the app's own copies of the files and PDFs that it has shared. */
+  eraseSharedFiles(): void;
   sharePdf(document: { name: string; html: string }): Promise<void>;
   print(html: string): Promise<void>;
   openLink(url: string): Promise<void>;

@@ -20,7 +20,8 @@ export async function buyWalk(backend: Backend, uid: string, departure = {}, rev
 }
 
 /** Text on the screen that is on top. */
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
 
 export const ticketOn = (page: Page) => page.getByTestId('ticket').filter({ visible: true });
 

@@ -28,6 +28,7 @@ export const standInPhone = (tappedReminder) => ({
   DatePicker,
   shareText: resolving(),
   shareFile: resolving(),
+  eraseSharedFiles: resolving(),
   sharePdf: resolving(),
   print: resolving(),
   openLink: resolving(),

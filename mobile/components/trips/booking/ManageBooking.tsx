@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Booking } from '@/domain/booking/booking';
-import { canCancel, cancelRefund } from '@/domain/booking/state';
+import { canCancel, canChange, cancelRefund } from '@/domain/booking/state';
 import { formatRupees } from '@/domain/money';
 import type { Instant } from '@/domain/time';
-import { canModify } from '@/domain/trips/standing';
 import { strings } from '@/mobile/constants/strings';
 import { useCancelBooking } from '@/mobile/hooks/trips/useCancelBooking';
 import { useModifyBooking } from '@/mobile/hooks/trips/useModifyBooking';
@@ -45,7 +44,7 @@ export function ManageBooking({ booking, now }: { booking: Booking; now: Instant
         </RowGroup>
       )}
       <RowGroup>
-        {canModify(booking, now) && (
+        {canChange(booking, now) && (
           <OnlineRow
             icon="create"
             title={words.modify}

@@ -53,7 +53,11 @@ function linesOf({ details: offer, pickup }: Booking): Line[] {
     case 'package': {
       const { meetingPoint, operator, whatToBring } = offer;
       const lines = [
-        place(events.meetAt(meetingPoint.name), meetingPoint.directions, meetingPoint),
+        place(
+          events[pickup ? 'startsAt' : 'meetAt'](meetingPoint.name),
+          meetingPoint.directions,
+          meetingPoint,
+        ),
         call(operator.name, operator.phone),
       ];
       if (pickup) {

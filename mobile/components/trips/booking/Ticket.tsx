@@ -4,6 +4,7 @@ import { isLive } from '@/domain/booking/state';
 import { REFERENCE_NAMES } from '@/domain/itinerary/facts';
 import { fullName } from '@/domain/names';
 import type { Instant } from '@/domain/time';
+import { clockOf } from '@/domain/time';
 import { standingOf } from '@/domain/trips/standing';
 import { radius, space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
@@ -19,7 +20,7 @@ import { FlightRoute } from './FlightRoute';
 import { Perforation } from './Perforation';
 import { VoucherQr } from './VoucherQr';
 
-const { ticket: words, modes } = strings.trips;
+const { ticket: words, modes, events } = strings.trips;
 
 function Stub({ booking, pnr }: { booking: Booking; pnr: string }) {
   const label = REFERENCE_NAMES[booking.mode];
@@ -47,6 +48,7 @@ export function Ticket({ booking, now }: { booking: Booking; now: Instant }) {
     mode,
     details,
     pnr,
+    pickup,
     travelers: [lead, ...others],
   } = booking;
   return (
@@ -70,6 +72,11 @@ export function Ticket({ booking, now }: { booking: Booking; now: Instant }) {
               <Text variant="figureBody">{formatWhen(details)}</Text>
               <Text variant="smallStrong">{describeOffer(details)}</Text>
             </>
+          )}
+          {pickup && (
+            <Text variant="smallStrong" tone="gold">
+              {events.pickupFrom(pickup.name, pickup.at && clockOf(pickup.at))}
+            </Text>
           )}
           {lead && (
             <Text variant="small" tone="second">

@@ -1,5 +1,5 @@
 import { describeSpot, headlineOf, type Plan, type PlanEntry } from '@/domain/itinerary/plan';
-import { formatDay } from '@/domain/timeWords';
+import { formatDay, formatTime } from '@/domain/timeWords';
 import { space } from '@/mobile/constants/scales';
 import { Card } from '../../Card';
 import { IconBadge } from '../../IconBadge';
@@ -16,7 +16,11 @@ function Entry({ entry }: { entry: PlanEntry }) {
   return (
     <Column gap={space.xs} style={{ paddingBottom: space.xs }}>
       <Text variant="label">{formatDay(start)}</Text>
-      <ClockSpan start={start} end={end} />
+      {entry.mode === 'hotel' ? (
+        <Text variant="figureBody">{`${formatTime(start)} – ${formatTime(end)}`}</Text>
+      ) : (
+        <ClockSpan start={start} end={end} />
+      )}
       <Text variant="strong">{headlineOf(entry)}</Text>
       <IconLine icon="location-outline">{describeSpot(from)}</IconLine>
       {to && <IconLine icon="flag-outline">{describeSpot(to)}</IconLine>}
