@@ -31,10 +31,9 @@ export const isSignedIn = ({ account, sessionLost }: AccountState) =>
   account !== null && !sessionLost;
 
 export function setAccount(next: Account | null) {
-  void useAccountStore.setState(({ account }) => ({
-    account: next?.id === account?.id ? account : next,
-    sessionLost: false,
-  }));
+  const { account, sessionLost } = useAccountStore.getState();
+  if (next?.id !== account?.id) useAccountStore.setState({ account: next, sessionLost: false });
+  else if (sessionLost) useAccountStore.setState({ sessionLost: false });
 }
 
 /**
@@ -43,7 +42,7 @@ export function setAccount(next: Account | null) {
  */
 export function followSession(account: Account | null) {
   if (account) setAccount(account);
-  else void useAccountStore.setState({ sessionLost: true });
+  else if (isSignedIn(useAccountStore.getState())) useAccountStore.setState({ sessionLost: true });
 }
 
 export async function signOut() {

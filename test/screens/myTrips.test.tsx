@@ -1,5 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { abandonOrder } from '@/domain/booking/orders';
+import { signOut } from '@/mobile/store/account';
 import {
   aHold,
   aTrip,
@@ -162,7 +163,7 @@ describe('reminders', () => {
     await act(async () => answering({ ...CRUISE, status: 'cancelled' }));
     await waitFor(() => expect(times()).toEqual(busTimes));
 
-    await act(async () => backend.signInAs(null));
+    await act(signOut);
     expect(times()).toEqual([]);
   });
 

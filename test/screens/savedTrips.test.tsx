@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { abandonOrder } from '@/domain/booking/orders';
 import { NoConnection } from '@/mobile/services/network';
+import { signOut } from '@/mobile/store/account';
 import { rememberBooking, useSavedTripsStore } from '@/mobile/store/savedTrips';
 import { readTripCache } from '@/mobile/store/tripCache';
 import { syncTrips } from '@/mobile/store/tripSync';
@@ -131,7 +132,7 @@ test('answers that arrive after sign-out are neither shown nor stored', async ()
   await act(async () => {
     const syncing = syncTrips();
     await Promise.resolve();
-    backend.signInAs(null);
+    await signOut();
     rememberBooking(FLIGHT);
     await syncing;
   });

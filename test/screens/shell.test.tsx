@@ -4,6 +4,7 @@ import { ErrorBoundary } from '@/mobile/components/ErrorBoundary';
 import { Text } from '@/mobile/components/Text';
 import { describeError } from '@/mobile/services/errors';
 import { overNetwork } from '@/mobile/services/network';
+import { signOut } from '@/mobile/store/account';
 import { keptUntilSignOut } from '@/mobile/store/storage';
 import { backend, openApp } from './support';
 
@@ -19,13 +20,13 @@ test('a reminder that starts the app opens its screen, once', async () => {
   expect(phone.reminders.onOpen).toHaveBeenCalledTimes(1);
 });
 
-test('a session that ends erases what features kept, even those not opened in this run', async () => {
+test('signing out erases what features kept, even those not opened in this run', async () => {
   const { name } = keptUntilSignOut('anything', 1);
   await AsyncStorage.setItem(name, 'private');
   await openApp('/profile', { signedIn: true });
   await screen.findByText('Asha Rao');
 
-  await act(async () => backend.signInAs(null));
+  await act(signOut);
   await waitFor(async () => expect(await AsyncStorage.getItem(name)).toBeNull());
   expect(screen.queryByText('Asha Rao')).toBeNull();
 });
