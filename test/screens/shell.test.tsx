@@ -6,7 +6,7 @@ import { describeError } from '@/mobile/services/errors';
 import { overNetwork } from '@/mobile/services/network';
 import { signOut } from '@/mobile/store/account';
 import { keptUntilSignOut } from '@/mobile/store/storage';
-import { backend, openApp } from './support';
+import { openApp } from './support';
 
 test('Back from a linked screen leads to the tabs', async () => {
   const { user } = await openApp('/data-credits');
