@@ -5,7 +5,7 @@ import type { Place, PlaceUse } from './place';
 import { fold, hasDevanagari } from './spelling';
 import { typoMatches } from './typos';
 
-export { airportByCode, allPlaces, cityOf, placeById, townsIn } from './directory';
+export { airportByCode, allPlaces, cityOf, placeById } from './directory';
 
 const MAX_RESULTS = 12;
 // Longer than any name with its town and state.

@@ -1,12 +1,13 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import { palettes, type Scheme } from './palettes';
 
+// Paper's Babel plugin does not know MD3DarkTheme, so importing that would load all of Paper.
 function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = palettes[scheme];
   return {
     ...base,
+    dark: scheme === 'dark',
     colors: {
       ...base.colors,
       primary: palette.action,
@@ -17,6 +18,9 @@ function paperTheme(scheme: Scheme): MD3Theme {
       onSurface: palette.text,
       surfaceVariant: palette.inset,
       onSurfaceVariant: palette.second,
+      surfaceDisabled: palette.border,
+      onSurfaceDisabled: palette.quiet,
+      elevation: { ...base.colors.elevation, level3: palette.card },
       outline: palette.outline,
       outlineVariant: palette.border,
       error: palette.bad,

@@ -92,5 +92,3 @@ export function createTestServer({
     close: () => deleteApp(app),
   };
 }
-
-export type TestServer = ReturnType<typeof createTestServer>;

@@ -8,7 +8,7 @@ import { SignInPrompt } from '@/mobile/components/SignInPrompt';
 import { TicketCard } from '@/mobile/components/support/TicketCard';
 import { strings } from '@/mobile/constants/strings';
 import { useTickets } from '@/mobile/hooks/support/useTickets';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { useAccount } from '@/mobile/store/account';
 
 export function SupportScreen() {
@@ -16,7 +16,7 @@ export function SupportScreen() {
   const { navigate } = useNavigation();
   const account = useAccount();
   const query = useTickets();
-  const scrollProps = useScrollProps(() => query.refetch({ throwOnError: true }));
+  const listProps = useListProps(() => query.refetch({ throwOnError: true }));
   const welcome = { icon: 'chatbubbles-outline', title: words.emptyTitle } as const;
 
   if (!account) return <SignInPrompt {...welcome} message={words.guestMessage} />;
@@ -32,7 +32,7 @@ export function SupportScreen() {
       >
         {(tickets) => (
           <FlatList
-            {...scrollProps}
+            {...listProps}
             data={tickets}
             renderItem={({ item }) => <TicketCard ticket={item} />}
           />

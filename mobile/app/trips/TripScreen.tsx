@@ -13,7 +13,7 @@ import { TripHeading } from '@/mobile/components/trips/timeline/TripHeading';
 import { strings } from '@/mobile/constants/strings';
 import { useTrip } from '@/mobile/hooks/trips/useTrip';
 import { useTripClock } from '@/mobile/hooks/trips/useTripClock';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { syncTrips } from '@/mobile/store/tripSync';
 import type { TripParams } from './routes';
 
@@ -21,7 +21,7 @@ const words = strings.trips.timeline;
 
 export function TripScreen({ route }: StaticScreenProps<TripParams>) {
   const navigation = useNavigation();
-  const scrollProps = useScrollProps(syncTrips);
+  const listProps = useListProps(syncTrips);
   const [showsEarlier, showEarlier] = useState(false);
   const now = useTripClock();
   const trip = useTrip(route.params.tripId, now);
@@ -41,7 +41,7 @@ export function TripScreen({ route }: StaticScreenProps<TripParams>) {
       }
     >
       <FlatList
-        {...scrollProps}
+        {...listProps}
         data={days.slice(hidden)}
         keyExtractor={({ entries }) => entries[0].key}
         renderItem={({ item }) => <TimelineDay day={item} now={now} />}

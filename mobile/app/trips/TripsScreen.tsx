@@ -15,7 +15,7 @@ import { useSavedBookings } from '@/mobile/hooks/trips/useSavedBookings';
 import { useSyncOnFocus } from '@/mobile/hooks/trips/useSyncOnFocus';
 import { useTripClock } from '@/mobile/hooks/trips/useTripClock';
 import { useTripOverviews } from '@/mobile/hooks/trips/useTripOverviews';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { syncTrips } from '@/mobile/store/tripSync';
 
 const words = strings.trips.list;
@@ -28,7 +28,7 @@ const EMPTY_TAB = { upcoming: 'noneUpcoming', past: 'nonePast' } as const;
 export function TripsScreen() {
   const [tab, setTab] = useState<'upcoming' | 'past'>('upcoming');
   const list = useRef<FlatList>(null);
-  const scrollProps = useScrollProps(syncTrips);
+  const listProps = useListProps(syncTrips);
   const now = useTripClock();
   const bookings = useSavedBookings();
   const trips = useTripOverviews(now);
@@ -40,7 +40,7 @@ export function TripsScreen() {
   return (
     <Screen scroll={false}>
       <FlatList
-        {...scrollProps}
+        {...listProps}
         ref={list}
         data={trips[tab]}
         initialNumToRender={tab === 'upcoming' ? 3 : 8}

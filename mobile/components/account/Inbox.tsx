@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 import { strings } from '@/mobile/constants/strings';
 import { useNotices } from '@/mobile/hooks/account/useNotices';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { EmptyState } from '../EmptyState';
 import { QueryState } from '../QueryState';
 import { NoticeCard } from './NoticeCard';
@@ -9,7 +9,7 @@ import { NoticeCard } from './NoticeCard';
 export function Inbox() {
   const { emptyTitle, emptyMessage } = strings.account.notifications;
   const query = useNotices();
-  const scrollProps = useScrollProps(() => query.refetch({ throwOnError: true }));
+  const listProps = useListProps(() => query.refetch({ throwOnError: true }));
   return (
     <QueryState
       query={query}
@@ -18,7 +18,7 @@ export function Inbox() {
     >
       {(notices) => (
         <FlatList
-          {...scrollProps}
+          {...listProps}
           data={notices}
           renderItem={({ item }) => <NoticeCard notice={item} />}
         />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { Segments } from '../Segments';
@@ -28,12 +28,12 @@ type Props<Result, Sort extends string> = {
 
 export function ResultsList<Result, Sort extends string>(props: Props<Result, Sort>) {
   const { results, count, sorts, sort, onSort, children, whenFilteredOut, draw, query } = props;
-  const scrollProps = useScrollProps(() => query.refetch({ throwOnError: true }));
+  const listProps = useListProps(() => query.refetch({ throwOnError: true }));
   const options = (Object.keys(sorts) as Sort[]).map((value) => ({ value, label: sorts[value] }));
 
   return (
     <FlatList
-      {...scrollProps}
+      {...listProps}
       data={results}
       // Cards hold no state, so keying by position lets a new order reuse the ones already drawn.
       keyExtractor={(_, position) => String(position)}

@@ -5,7 +5,7 @@ import type { TripOverview } from '@/domain/trips/overview';
 import { strings } from '@/mobile/constants/strings';
 import { useMoveBooking } from '@/mobile/hooks/trips/useMoveBooking';
 import { useTripOverviews } from '@/mobile/hooks/trips/useTripOverviews';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { dotted, formatSpan } from '@/mobile/utils/tripWords';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -33,7 +33,7 @@ function Destinations({ booking, now, onClose }: Props) {
   const others = trips.filter(({ tripId }) => tripId && tripId !== booking.tripId);
   return (
     <FlatList
-      {...useScrollProps()}
+      {...useListProps()}
       data={hasCompany ? [null, ...others] : others}
       keyExtractor={(trip) => trip?.key ?? booking.id}
       renderItem={({ item: trip }) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { Listed } from '@/domain/excursions/browse';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { ExcursionTile } from './ExcursionTile';
 
 const CARDS_ON_SCREEN = 3;
@@ -18,7 +18,7 @@ type Props = {
 export function ExcursionList({ listed, dated, header, footer, empty, onRefresh }: Props) {
   return (
     <FlatList
-      {...useScrollProps(onRefresh)}
+      {...useListProps(onRefresh)}
       testID="excursions"
       data={listed}
       keyExtractor={({ card }) => card.id}

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
 import { useHolidays, type RegionChoice } from '@/mobile/hooks/excursions/useHolidays';
-import { useScrollProps } from '@/mobile/hooks/useScrollProps';
+import { useListProps } from '@/mobile/hooks/useListProps';
 import { EmptyState } from '../../EmptyState';
 import { CustomItineraryRow } from '../../enquiries/CustomItinerary';
 import { Column } from '../../Layout';
@@ -25,7 +25,7 @@ export function HolidayPackages() {
   const holidays = useHolidays(typed, region);
   return (
     <FlatList
-      {...useScrollProps(holidays.refetch)}
+      {...useListProps(holidays.refetch)}
       data={holidays.data}
       initialNumToRender={3}
       renderItem={({ item }) => <HolidayTile card={item} />}
