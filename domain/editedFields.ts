@@ -30,6 +30,9 @@ export const whole = (min: number, max: number) =>
       .max(max),
   );
 
+export const degrees = (limit: number) =>
+  tidied(z.number().min(-limit).max(limit), (typed) => Number(typed) || null);
+
 /** A spreadsheet saves 15% as 0.15, which here would be a hundredth of what was meant. */
 export const percentage = (max: number) =>
   figure(

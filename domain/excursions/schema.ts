@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { editedClock, editedDate, keyword, percentage, whole } from '../editedFields';
+import { degrees, editedClock, editedDate, keyword, percentage, whole } from '../editedFields';
 import { line, orNull, paragraph, phoneField, rupeesField } from '../fields';
 import { CATEGORIES } from './categories';
 import { MAX_PARTY } from './party';
@@ -109,8 +109,8 @@ export const excursionSchema = z.strictObject({
   meetingPoint: z.strictObject({
     name: line(100),
     directions: line(400),
-    lat: z.number().min(-90).max(90),
-    lng: z.number().min(-180).max(180),
+    lat: degrees(90),
+    lng: degrees(180),
   }),
   hotelPickup: z.boolean().default(false),
   pickupPoints: withDistinctIds(

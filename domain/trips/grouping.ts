@@ -3,6 +3,8 @@ import type { Offer } from '../booking/offer';
 import { isLive } from '../booking/state';
 import { arrivalOf } from '../flights/offer';
 import { itemsOf, type ItineraryItem, type Spot } from '../itinerary/items';
+import { startRank } from '../itinerary/order';
+import { sortedBy } from '../lists';
 import { distanceKm } from '../places/distance';
 import { DAY, instantOf, type Instant } from '../time';
 import { formatDate } from '../timeWords';
@@ -25,9 +27,8 @@ interface Course {
 }
 
 function itemsInOrder(offers: readonly Offer[]): [ItineraryItem, ...ItineraryItem[]] {
-  const [first, ...rest] = offers
-    .flatMap(itemsOf)
-    .sort((a, b) => instantOf(a.start) - instantOf(b.start));
+  const items = offers.flatMap(itemsOf);
+  const [first, ...rest] = sortedBy(items, (item) => startRank(item, items));
   if (!first) throw new Error('A trip needs at least one booking');
   return [first, ...rest];
 }

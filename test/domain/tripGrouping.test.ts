@@ -95,4 +95,6 @@ test('a trip is named for where it goes, not where it connects', () => {
     'Goa, February',
   );
   expect(nameTrip([...goaHoliday].reverse())).toBe('Goa, February');
+  const inMargao = { ...hotel('Goa', 10, 12), hotel: { ...stop('Goa'), city: 'Margao' } };
+  expect(nameTrip([inMargao, flight(leg('Delhi', 'Goa', 10, 20))])).toBe('Goa, February');
 });

@@ -60,7 +60,6 @@ export function NationalityField({ name }: { name: string }) {
   return (
     <>
       <PickerField
-        grow
         label={words.nationality}
         value={countryName(value)}
         error={fieldState.error?.message}

@@ -59,10 +59,8 @@ export function TravelerFields({ prefix = '' }: Props) {
           {words.nameHint}
         </Text>
       </Column>
-      <Row align="flex-start">
-        <TypedDateField grow name={`${prefix}dob`} label={words.dob} />
-        <NationalityField name={`${prefix}nationality`} />
-      </Row>
+      <TypedDateField name={`${prefix}dob`} label={words.dob} />
+      <NationalityField name={`${prefix}nationality`} />
       <GenderField name={`${prefix}gender`} />
     </Column>
   );
