@@ -3,11 +3,13 @@ import type { Deal } from '@/domain/deals/schema';
 import { todayInIndia } from '@/domain/time';
 
 import type { Server } from './server';
+import { sharedRead } from './sharedRead';
 
 /** Every deal that has not ended. */
-export async function currentDeals({ db, clock }: Server): Promise<Deal[]> {
-  const today = todayInIndia(clock.now());
-  const { docs } = await db.collection(COLLECTIONS.deals).where('validTo', '>=', today).get();
+export async function currentDeals(server: Server): Promise<Deal[]> {
+  const today = todayInIndia(server.clock.now());
+  const unended = server.db.collection(COLLECTIONS.deals).where('validTo', '>=', today);
+  const { docs } = await sharedRead(server, `deals on ${today}`, () => unended.get());
   return docs.map((doc) => doc.data() as Deal);
 }
 

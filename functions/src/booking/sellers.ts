@@ -11,6 +11,7 @@ import { isRefusal, Refusal } from '@/domain/refusal';
 import type { BookAnswer, Supplier } from '../adapters/suppliers';
 import { logFailure } from '../log';
 import type { Server } from '../server';
+import { sharedRead } from '../sharedRead';
 import { travelersOf } from './documents';
 
 /** All that the engine needs from a mode. */
@@ -26,13 +27,14 @@ function voucherCode(): string {
 }
 
 /** Padaav keeps excursion inventory itself, so a place that is paid for is already the traveler's. */
-function excursionSeller({ db, clock }: Server): Seller {
+function excursionSeller(server: Server): Seller {
   return {
     async quote(selection: SelectionOf<'package'>) {
-      const snapshot = await db.collection(COLLECTIONS.packages).doc(selection.packageId).get();
+      const ref = server.db.collection(COLLECTIONS.packages).doc(selection.packageId);
+      const snapshot = await sharedRead(server, ref.path, () => ref.get());
       const item = snapshot.data() as Package | undefined;
       return item?.published && item.isExcursion
-        ? excursionOffer(item, selection, clock.now())
+        ? excursionOffer(item, selection, server.clock.now())
         : null;
     },
     async book(_, { revision }) {
