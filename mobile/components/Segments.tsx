@@ -47,6 +47,7 @@ export function Segments<Value extends string | number>({
 const useStyles = themedStyles((palette) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radius.card,
     borderWidth: 1,
@@ -54,7 +55,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.inset,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import type { HotelQuery } from '@/domain/hotels/query';
 import { distanceKm } from '@/domain/places/distance';
 import type { Place } from '@/domain/places/place';
 import { cityOf, placeNamed, searchPlaces } from '@/domain/places/search';
+import { fold } from '@/domain/places/spelling';
 import { Refusal } from '@/domain/refusal';
 
 import type { Handler, Server } from '../server';
@@ -31,7 +32,12 @@ async function findHotels(
     const offers = await hotels.search({ ...stay, name: keyword });
     if (offers.length) return { offers };
   }
-  const place = named ?? searchPlaces(keyword, 'hotels')[0];
+  // Nobody gets to vet this guess, and a slip is seldom in the first letter.
+  const beginsAlike = ({ name }: Place) =>
+    fold(keyword)
+      .split(' ')
+      .some((word) => word[0] === fold(name)[0]);
+  const place = named ?? searchPlaces(keyword, 'hotels').slice(0, 1).find(beginsAlike);
   if (!place) return { offers: [] };
   refusePastDate(stay.checkIn, place, clock.now());
   return { place, offers: await hotels.search({ ...stay, near: place }) };

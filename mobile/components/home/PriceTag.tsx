@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatRupees } from '@/domain/money';
 import { realDiscountPct, type Price } from '@/domain/pricing';
 import { space } from '@/mobile/constants/scales';
@@ -8,6 +9,8 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 
 const words = strings.home.price;
+// With less room than this for the tags, as with large text, the price moves below them.
+const LONGEST_WORD_WIDTH = 96;
 
 type Props = {
   price: Price;
@@ -20,12 +23,13 @@ type Props = {
 /** The last line of a card: what is saved on the left, and the total with taxes on the right. */
 export function PriceTag({ price, note = words.withTaxes, children }: Props) {
   const { deal, discountPaise, totalPaise } = price;
+  const { fontScale } = useWindowDimensions();
   const pct = realDiscountPct(price);
   const before = formatRupees(totalPaise + discountPaise);
   const [rupees, paise] = formatRupees(totalPaise).split('.');
   return (
-    <Row align="flex-end">
-      <Row wrap grow gap={space.xs}>
+    <Row wrap align="flex-end" style={{ justifyContent: 'flex-end' }}>
+      <Row wrap grow gap={space.xs} style={{ minWidth: LONGEST_WORD_WIDTH * fontScale }}>
         {pct > 0 && <Tag tone="gold" label={words.off(pct)} />}
         {deal?.earlyBirdDays ? (
           <Tag tone="gold" label={deal.mode === 'hotel' ? words.earlyBooking : words.earlyBird} />
