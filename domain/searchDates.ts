@@ -13,3 +13,8 @@ export function startingDate(wanted: string | undefined, today: PlainDate): Plai
 export function movedEnd(start: PlainDate, end: PlainDate, newStart: PlainDate): PlainDate {
   return plusDays(newStart, daysBetween(start, end));
 }
+
+/** A return date stays put unless the new departure has overtaken it. */
+export function returnAfter(start: PlainDate, end: PlainDate | null, newStart: PlainDate) {
+  return end && newStart > end ? movedEnd(start, end, newStart) : end;
+}

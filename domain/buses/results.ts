@@ -5,7 +5,8 @@ import type { BusResult, BusType } from './offer';
 
 export type BusSort = 'earliest' | 'cheapest' | 'bestRated';
 
-export const hasBuses = ({ country }: Place) => country === 'IN';
+export const hasBuses = ({ id, regionId, country }: Place) =>
+  country === 'IN' && ![id, regionId].includes('andamans');
 
 const CLIMATES: BusType[] = ['ac', 'nonAc'];
 

@@ -88,3 +88,11 @@ export function seatPurchase(
     destination: trip.to,
   };
 }
+
+/** Travelers sit in the order of the seats, so in a change those who keep a seat keep their turn. */
+export function inBookedOrder(picked: string[], booked?: readonly string[]): string[] {
+  const fresh = picked.filter((seatNo) => !booked?.includes(seatNo));
+  return (
+    booked?.flatMap((seatNo) => (picked.includes(seatNo) ? seatNo : fresh.splice(0, 1))) ?? picked
+  );
+}

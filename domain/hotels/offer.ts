@@ -36,7 +36,7 @@ export interface NamedPoint extends Point {
 export interface HotelResults {
   /** Each hotel once, with its cheapest room. */
   offers: Priced<HotelOffer>[];
-  /** Null when nothing matched the keyword. */
+  /** Null when nothing matched the keyword, or hotels in several towns did. */
   cityCentre: NamedPoint | null;
   landmark: NamedPoint | null;
 }

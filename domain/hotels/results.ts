@@ -16,24 +16,26 @@ export type Origin =
 
 /** The searched landmark; else the phone, if it is in that city; else the city centre. */
 export function originOf(
-  { landmark, cityCentre }: Omit<HotelResults, 'offers'>,
+  { landmark, cityCentre, offers }: HotelResults,
   phone: Point | null,
 ): Origin | null {
   if (landmark) return { kind: 'landmark', point: landmark };
-  if (!cityCentre) return null;
-  return phone && distanceKm(phone, cityCentre) <= IN_TOWN_KM
-    ? { kind: 'phone', point: phone }
-    : { kind: 'centre', point: cityCentre };
+  // A region such as Goa reaches much further from its centre than a town does.
+  const points = [cityCentre, ...offers.map(({ offer }) => offer.hotel)];
+  if (phone && points.some((point) => point && distanceKm(phone, point) <= IN_TOWN_KM)) {
+    return { kind: 'phone', point: phone };
+  }
+  return cityCentre && { kind: 'centre', point: cityCentre };
 }
 
 export function sortHotels(
   results: readonly HotelResult[],
   sort: HotelSort,
-  from: Point,
+  from: Point | null,
 ): HotelResult[] {
   const measures: Record<HotelSort, ((result: HotelResult) => number)[]> = {
     cheapest: [],
-    closest: [({ offer }) => distanceKm(from, offer.hotel)],
+    closest: [({ offer }) => (from ? distanceKm(from, offer.hotel) : 0)],
     bestReview: [({ offer }) => -offer.hotel.rating, ({ offer }) => -offer.hotel.reviewCount],
     mostPopular: [({ offer }) => -offer.hotel.popularity],
   };

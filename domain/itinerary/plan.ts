@@ -70,10 +70,13 @@ export const ownPlan = (tripName: string, bookings: readonly Booking[]): Plan =>
     pickup: booking.pickup,
   }));
 
+export const withCity = ({ name, city }: Pick<Spot, 'name' | 'city'>): string =>
+  name.includes(city) ? name : `${name}, ${city}`;
+
 /** "Delhi (DEL), Terminal 1" or "Santa Monica Jetty, Goa" */
 export function describeSpot({ name, city, code, detail }: Spot): string {
   if (code) return [`${city} (${code})`, detail].filter(Boolean).join(', ');
-  return name.includes(city) ? name : `${name}, ${city}`;
+  return withCity({ name, city });
 }
 
 /** "Delhi to Goa · IndiGo 6E 2134" */

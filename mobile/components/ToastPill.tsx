@@ -11,6 +11,8 @@ import { Text } from './Text';
 const SHOWN_MS = { good: 3000, bad: 6000 };
 
 /** Shows what `showToast` says. */
+const BELOW_HEADER = 62;
+
 export function ToastPill() {
   const styles = useStyles();
   const palette = usePalette();
@@ -26,7 +28,7 @@ export function ToastPill() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.lane, { top: top + space.sm }]}>
+    <View style={[styles.lane, { top: top + BELOW_HEADER }]}>
       <Row role="status" style={[styles.pill, { borderColor: palette[toast.tone] }]}>
         <Icon
           name={toast.tone === 'good' ? 'checkmark-circle' : 'alert-circle'}

@@ -1,5 +1,12 @@
 import { filterBuses, sortBuses } from '@/domain/buses/results';
-import { decksOf, pickSeat, seatPurchase, seatsNow, stillAvailable } from '@/domain/buses/seats';
+import {
+  decksOf,
+  inBookedOrder,
+  pickSeat,
+  seatPurchase,
+  seatsNow,
+  stillAvailable,
+} from '@/domain/buses/seats';
 import { MINUTE } from '@/domain/time';
 
 import { aSeatHold, BUSES, SEAT_MAP } from '../support/searchSamples';
@@ -80,4 +87,8 @@ test('decks are laid out with their aisle, and a single-decker has no upper deck
   ]);
   expect(upper.name).toBe('upper');
   expect(decksOf(SEAT_MAP.seats.slice(0, 6))).toHaveLength(1);
+});
+
+test('swapping one traveler’s seat leaves the other where he was', () => {
+  expect(inBookedOrder(['2', '41'], ['1', '2'])).toEqual(['41', '2']);
 });

@@ -21,7 +21,7 @@ test.each([
   ['the centre for someone planning from Delhi', null, IN_DELHI, 'centre', CENTRE],
   ['the centre when location is refused', null, null, 'centre', CENTRE],
 ])('Closest measures from %s', (_, landmark, phone, kind, point) => {
-  expect(originOf({ landmark, cityCentre: CENTRE }, phone)).toEqual({ kind, point });
+  expect(originOf({ landmark, cityCentre: CENTRE, offers: [] }, phone)).toEqual({ kind, point });
 });
 
 describe('on the map', () => {

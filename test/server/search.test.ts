@@ -114,9 +114,12 @@ describe('searching for hotels', () => {
     expect((await search('hotel', { ...STAY, hotelId })).rooms[0]).toEqual(card);
   });
 
-  test('a keyword that matches nothing is an empty result', async () => {
-    expect(await hotels('qqqq zzzz')).toEqual({ offers: [], cityCentre: null, landmark: null });
-  });
+  test.each(['qqqq zzzz', 'Leela', 'Marriott', 'OYO'])(
+    '"%s" finds nothing, rather than some town',
+    async (keyword) => {
+      expect(await hotels(keyword)).toEqual({ offers: [], cityCentre: null, landmark: null });
+    },
+  );
 
   test('a card shows the best automatic deal, never one that needs a code', async () => {
     const early = await hotels('goa', { checkIn: '2027-03-10', checkOut: '2027-03-12' });

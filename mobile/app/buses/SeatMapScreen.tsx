@@ -79,8 +79,8 @@ export function SeatMapScreen({ route: { params } }: StaticScreenProps<SeatMapPa
               footer={
                 <ActionBar
                   {...total}
-                  label={words.continue}
-                  disabled={!boardingPoint || !online}
+                  label={choice.isAsBooked ? words.asBooked : words.continue}
+                  disabled={!boardingPoint || !online || choice.isAsBooked}
                   onPress={proceed}
                 />
               }

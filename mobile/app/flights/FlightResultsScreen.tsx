@@ -7,7 +7,7 @@ import {
 import { LAST_MINUTE_HOURS } from '@/domain/deals/rules';
 import type { FlightQuery } from '@/domain/flights/query';
 import { NO_FLIGHT_FILTERS, type FlightResult } from '@/domain/flights/results';
-import { movedEnd } from '@/domain/searchDates';
+import { returnAfter } from '@/domain/searchDates';
 import { plusDays } from '@/domain/time';
 import { formatDay } from '@/domain/timeWords';
 import { EmptyState } from '@/mobile/components/EmptyState';
@@ -45,7 +45,7 @@ function FlightResults({ search }: { search: FlightQuery }) {
     const moved = {
       ...search,
       date: day,
-      returnDate: returnDate && movedEnd(date, returnDate, day),
+      returnDate: returnAfter(date, returnDate, day),
     };
     navigation.dispatch(CommonActions.setParams(flightParamsOf(moved)));
   }

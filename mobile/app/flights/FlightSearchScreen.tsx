@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { BOOKING_WINDOW_DAYS, movedEnd } from '@/domain/searchDates';
+import { BOOKING_WINDOW_DAYS, returnAfter } from '@/domain/searchDates';
 import { plusDays } from '@/domain/time';
 import { DateField } from '@/mobile/components/DateField';
 import { PassengersField } from '@/mobile/components/flights/PassengersField';
@@ -29,8 +29,7 @@ export function FlightSearchScreen({ route }: StaticScreenProps<FlightParams | u
   };
 
   function leaveOn(day: string) {
-    const overtaken = returnDate !== null && day > returnDate;
-    change({ date: day, returnDate: overtaken ? movedEnd(date, returnDate, day) : returnDate });
+    change({ date: day, returnDate: returnAfter(date, returnDate, day) });
   }
 
   return (

@@ -58,6 +58,7 @@ function HotelResults({ search }: { search: HotelQuery }) {
       }
       query={query}
       found={found}
+      noneHint={query.data?.cityCentre ? undefined : words.checkName}
       noneTitle={words.none}
     >
       {onMap ? (

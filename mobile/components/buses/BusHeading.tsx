@@ -1,4 +1,5 @@
 import type { BusTrip } from '@/domain/buses/offer';
+import { withCity } from '@/domain/itinerary/plan';
 import { strings } from '@/mobile/constants/strings';
 import { Column, Row } from '../Layout';
 import { JourneyLine } from '../search/JourneyLine';
@@ -19,7 +20,7 @@ export function BusHeading({ trip }: { trip: BusTrip }) {
         </Column>
         <RatingBadge rating={trip.rating} />
       </Row>
-      <JourneyLine icon="bus" from={trip.from} to={trip.to} />
+      <JourneyLine icon="bus" from={trip.from} to={{ at: trip.to.at, name: withCity(trip.to) }} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Deck, SeatNow } from '@/domain/buses/seats';
+import { formatRupees, PAISE_PER_RUPEE } from '@/domain/money';
 import { radius, space, TOUCH_TARGET } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
 import { themedStyles, usePalette } from '@/mobile/hooks/useTheme';
@@ -44,7 +45,10 @@ export function DeckPlan({ deck: { name, rows }, named, picked, onTap }: Props) 
   const isAisle = (column: number) => rows.every((row) => !row[column]);
   const gap = named ? space.xs : space.sm;
 
-  function drawSeat({ seatNo, berth, state }: SeatNow) {
+  function drawSeat({ seatNo, berth, state, basePaise, taxPaise }: SeatNow) {
+    const fare = formatRupees(
+      Math.ceil((basePaise + taxPaise) / PAISE_PER_RUPEE) * PAISE_PER_RUPEE,
+    );
     const isPicked = picked.includes(seatNo);
     return (
       <Touchable
@@ -52,6 +56,7 @@ export function DeckPlan({ deck: { name, rows }, named, picked, onTap }: Props) 
         role="checkbox"
         aria-checked={isPicked}
         aria-label={words.seat(berth, seatNo, words.states[state])}
+        accessibilityHint={fare}
         disabled={state !== 'available'}
         onPress={() => onTap(seatNo)}
         style={styles.rounded}
@@ -59,6 +64,7 @@ export function DeckPlan({ deck: { name, rows }, named, picked, onTap }: Props) 
         <SeatFace
           look={isPicked ? 'picked' : state}
           seatNo={seatNo}
+          fare={fare}
           style={[styles.rounded, styles.seat, berth && styles.berth]}
         />
       </Touchable>

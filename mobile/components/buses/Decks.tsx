@@ -14,7 +14,9 @@ type Props = { seats: SeatNow[]; picked: string[]; onTap: (seatNo: string) => vo
 /** Both decks side by side, or one at a time on a narrow phone. */
 export function Decks({ seats, ...picking }: Props) {
   const { width } = useWindowDimensions();
-  const [inView, setInView] = useState<Deck['name']>('lower');
+  const [inView, setInView] = useState<Deck['name']>(
+    seats.find(({ seatNo }) => picking.picked.includes(seatNo))?.deck ?? 'lower',
+  );
   const decks = decksOf(seats);
   const twoDecks = decks.length > 1;
   const oneAtATime = twoDecks && width < WIDTH_FOR_TWO_DECKS;

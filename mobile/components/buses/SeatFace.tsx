@@ -14,10 +14,10 @@ const MARKS: Record<SeatLook, { tone: Tone; icon?: IconName }> = {
   booked: { tone: 'quiet', icon: 'close' },
 };
 
-type Props = { look: SeatLook; seatNo?: string; style: StyleProp<ViewStyle> };
+type Props = { look: SeatLook; seatNo?: string; fare?: string; style: StyleProp<ViewStyle> };
 
 /** Each state has its own mark and outline as well as its colour. */
-export function SeatFace({ look, seatNo, style }: Props) {
+export function SeatFace({ look, seatNo, fare, style }: Props) {
   const styles = useStyles();
   const { tone, icon } = MARKS[look];
   return (
@@ -28,12 +28,18 @@ export function SeatFace({ look, seatNo, style }: Props) {
           {seatNo}
         </Text>
       ) : null}
+      {fare && !icon ? (
+        <Text variant="small" tone="second" allowFontScaling={false} style={styles.fare}>
+          {fare}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   face: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5 },
+  fare: { fontSize: 11, lineHeight: 14 },
   available: { borderColor: palette.good, backgroundColor: palette.card },
   picked: { borderColor: palette.action, backgroundColor: palette.action },
   held: { ...tinted(palette.warning), borderColor: palette.warning, borderStyle: 'dashed' },

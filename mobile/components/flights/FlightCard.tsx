@@ -41,8 +41,8 @@ export function FlightCard({ result, onSelect }: Props) {
             </Row>
             <JourneyLine
               icon="airplane"
-              from={{ at: from.at, name: from.code }}
-              to={{ at: to.at, name: to.code }}
+              from={{ at: from.at, name: `${from.code} ${from.city}` }}
+              to={{ at: to.at, name: `${to.code} ${to.city}` }}
               note={stops.length ? words.via(stops) : words.nonStop}
             />
             <Divider />

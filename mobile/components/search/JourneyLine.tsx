@@ -28,6 +28,11 @@ export function JourneyLine({ from, to, icon, note }: Props) {
         <View style={styles.line} />
         <Text variant="figure">{clockOf(to.at)}</Text>
       </Row>
+      {dayShift ? (
+        <Text variant="smallStrong" tone="warning" style={styles.arrival}>
+          {dayShift}
+        </Text>
+      ) : null}
       <Row spread align="flex-start">
         <Text variant="small" tone="second" grow={!!note} style={styles.shrinks}>
           {from.name}
@@ -38,11 +43,6 @@ export function JourneyLine({ from, to, icon, note }: Props) {
           </Text>
         ) : null}
         <Text variant="small" tone="second" grow={!!note} style={styles.arrival}>
-          {dayShift ? (
-            <Text variant="smallStrong" tone="warning">
-              {dayShift}{' '}
-            </Text>
-          ) : null}
           {to.name}
         </Text>
       </Row>

@@ -26,6 +26,7 @@ type Props = {
   /** How many the search found, before any filter. */
   found: number;
   noneTitle: string;
+  noneHint?: string;
   children: ReactNode;
 };
 
@@ -38,6 +39,7 @@ export function ResultsFrame({
   query,
   found,
   noneTitle,
+  noneHint = words.tryOtherDates,
   children,
 }: Props) {
   const styles = useStyles();
@@ -48,7 +50,7 @@ export function ResultsFrame({
     <EmptyState
       icon="calendar-outline"
       title={noneTitle}
-      message={words.tryOtherDates}
+      message={noneHint}
       action={{ label: words.changeDates, onPress: onChangeSearch }}
     />
   );

@@ -5,6 +5,7 @@ import { space } from '@/mobile/constants/scales';
 import { strings } from '@/mobile/constants/strings';
 import { useSavedBookings } from '@/mobile/hooks/trips/useSavedBookings';
 import { formatMoment } from '@/mobile/utils/tripWords';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
@@ -20,7 +21,7 @@ export function TicketCard({ ticket }: { ticket: SupportTicket }) {
   const words = strings.support;
   const { navigate } = useNavigation();
   const booking = useSavedBookings().find(({ id }) => id === ticket.bookingId);
-  const { category, status, reply } = ticket;
+  const { category, status, reply, bookingId } = ticket;
 
   return (
     <Card>
@@ -52,6 +53,14 @@ export function TicketCard({ ticket }: { ticket: SupportTicket }) {
             {words.reply}
           </Text>
           <Text selectable>{reply}</Text>
+          <Button
+            compact
+            variant="text"
+            label={words.writeBack}
+            onPress={() =>
+              navigate('NewTicket', bookingId ? { category, bookingId } : { category })
+            }
+          />
         </Card>
       ) : (
         status !== 'resolved' && (

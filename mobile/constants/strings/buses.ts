@@ -29,6 +29,7 @@ export const buses = {
     states: { available: 'Available', held: 'Held', booked: 'Booked', picked: 'Yours' },
     seat: (berth: boolean, seatNo: string, state: string) =>
       `${berth ? 'Berth' : 'Seat'} ${seatNo}, ${state.toLowerCase()}`,
+    asBooked: 'Nothing changed',
     heldNote:
       'A held seat is in someone’s checkout. It comes back if they don’t pay in 10 minutes.',
     pickUpTo: (max: number) => `Pick up to ${seats(max)}`,

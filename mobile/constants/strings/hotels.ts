@@ -5,6 +5,7 @@ export const hotels = {
   detailTitle: 'Hotel',
   where: 'Where',
   searchFor: (typed: string) => `Search hotels for “${typed}”`,
+  checkName: 'Check the spelling, search by city, or try changing your dates.',
   checkIn: 'Check-in',
   checkOut: 'Check-out',
   nights: (count: number) => counted(count, 'night'),

@@ -21,6 +21,7 @@ export const support = {
   },
   statuses: { open: 'Open', in_progress: 'In progress', resolved: 'Resolved' },
   reply: 'Padaav support',
+  writeBack: 'Write back',
   awaitingReply: 'We’ll let you know as soon as an agent replies.',
   form: {
     category: 'What is it about?',

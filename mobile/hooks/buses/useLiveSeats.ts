@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { seatsNow } from '@/domain/buses/seats';
+import { Refusal } from '@/domain/refusal';
 import { readSeatHolds, watchSeatHolds } from '@/mobile/db/busSeatHolds';
 import { queryClient } from '@/mobile/services/queryClient';
 import { callServer } from '@/mobile/services/server';
@@ -11,6 +12,7 @@ import { useNow } from '../useNow';
 
 const REFRESH_MS = 30_000;
 const EXPIRY_CHECK_MS = 5_000;
+const SOLD_OUT = new Refusal('unavailable');
 
 const holdsKey = (busTripId: string) => ['availability', 'seatHolds', busTripId];
 
@@ -33,7 +35,11 @@ export function useLiveSeats(busTripId: string, ownBookingId: string | null) {
     queryKey: holdsKey(busTripId),
     queryFn: () => readSeatHolds(busTripId),
   });
-  useBackWhenGone(map);
+  const data = map.data &&
+    holds.data && { ...map.data, seats: seatsNow(map.data.seats, holds.data, now, ownBookingId) };
+  const isFetching = map.isFetching || holds.isFetching;
+  const isFull = data?.seats.every(({ state }) => state === 'booked');
+  useBackWhenGone({ isFetching, error: isFull ? SOLD_OUT : map.error });
 
   useEffect(() => {
     if (!inView) return;
@@ -45,10 +51,9 @@ export function useLiveSeats(busTripId: string, ownBookingId: string | null) {
   }, [busTripId, inView]);
 
   return {
-    data: map.data &&
-      holds.data && { ...map.data, seats: seatsNow(map.data.seats, holds.data, now, ownBookingId) },
+    data,
     error: map.error ?? holds.error,
-    isFetching: map.isFetching || holds.isFetching,
+    isFetching,
     refetch: () => Promise.all([map.refetch(), holds.refetch()]),
   };
 }

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { useState } from 'react';
 import { priceOfChange } from '@/domain/booking/changes';
 import { MAX_SEATS } from '@/domain/buses/offer';
-import { pickSeat, seatPurchase, stillAvailable } from '@/domain/buses/seats';
+import { inBookedOrder, pickSeat, seatPurchase, stillAvailable } from '@/domain/buses/seats';
 import { priceOf } from '@/domain/deals/rules';
 import { MINUTE } from '@/domain/time';
 import { strings } from '@/mobile/constants/strings';
@@ -21,7 +21,10 @@ export function useSeatChoice(busTripId: string, changeBookingId?: string) {
   const deals = useDeals().data ?? [];
   const changing = useChangedBooking(changeBookingId);
   const unpaidId = useCheckoutStore(({ heldId }) => heldId);
-  const query = useLiveSeats(busTripId, changing?.id ?? unpaidId);
+  // Kept after its release, since the listener hears of that a moment later.
+  const [ownId, setOwnId] = useState(unpaidId);
+  if (unpaidId && unpaidId !== ownId) setOwnId(unpaidId);
+  const query = useLiveSeats(busTripId, changing?.id ?? ownId);
   const [tapped, setTapped] = useState<string[]>();
   const [pointId, chooseBoardingPoint] = useState<string>();
 
@@ -63,7 +66,12 @@ export function useSeatChoice(busTripId: string, changeBookingId?: string) {
   function proceed() {
     if (!price || !boardingPoint) return;
     void start({
-      selection: { mode: 'bus', busTripId, seats: picked, boardingPointId: boardingPoint.id },
+      selection: {
+        mode: 'bus',
+        busTripId,
+        seats: inBookedOrder(picked, kept?.seats),
+        boardingPointId: boardingPoint.id,
+      },
       shownTotalPaise: price.totalPaise,
       ...changeParams(changing),
     });
@@ -77,6 +85,10 @@ export function useSeatChoice(busTripId: string, changeBookingId?: string) {
     lost: map ? wanted.filter((seatNo) => !picked.includes(seatNo)) : [],
     limit,
     hasSeats: picked.length >= (needed ?? 1),
+    isAsBooked:
+      !!kept &&
+      boardingPoint?.id === kept.boardingPoint.id &&
+      picked.every((seatNo) => kept.seats.includes(seatNo)),
     boardingPoint,
     price,
     tapSeat,

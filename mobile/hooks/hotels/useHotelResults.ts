@@ -24,14 +24,14 @@ export function useHotelResults(search: HotelQuery) {
   const here = position.data ?? null;
   const origin = useMemo(() => (data ? originOf(data, here) : null), [data, here]);
   const shown = useMemo(
-    () => (data && origin ? sortHotels(data.offers, sort, origin.point) : []),
-    [data, origin, sort],
+    () => (data ? sortHotels(data.offers, sort, origin?.point ?? here) : []),
+    [data, origin, sort, here],
   );
 
   /** The phone is asked where it is only when the traveler wants the closest and gave no landmark. */
   function sortBy(next: HotelSort) {
     setSort(next);
-    if (next === 'closest' && origin?.kind === 'centre' && !here) position.mutate();
+    if (next === 'closest' && origin?.kind !== 'landmark' && !here) position.mutate();
   }
 
   const why = position.isPending ? 'locating' : here ? 'away' : 'unknown';

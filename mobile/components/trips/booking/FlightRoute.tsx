@@ -22,11 +22,11 @@ export function FlightRoute({ journey }: { journey: Journey }) {
         <View style={styles.line} />
         <Text variant="figureLarge">{to.code}</Text>
       </Row>
-      <Row spread wrap>
-        <Text variant="figureSmall" tone="second">
+      <Row>
+        <Text variant="figureSmall" tone="second" grow>
           {formatTime(from.at)}
         </Text>
-        <Text variant="figureSmall" tone="second">
+        <Text variant="figureSmall" tone="second" grow style={styles.arrival}>
           {formatTime(to.at)}
         </Text>
       </Row>
@@ -36,5 +36,6 @@ export function FlightRoute({ journey }: { journey: Journey }) {
 
 const useStyles = themedStyles((palette) => ({
   line: { flex: 1, height: 1, backgroundColor: palette.outline },
+  arrival: { textAlign: 'right' },
   stops: { flexShrink: 1 },
 }));
