@@ -63,7 +63,7 @@ test('a parent reverses the route and searches a round trip, with no more infant
 test('flights come cheapest first, narrow by stops and airline, and a tap holds the offer', async () => {
   const { user, hold } = await open(RESULTS);
   expect((await screen.findAllByTestId('flight'))[0]).toHaveTextContent(
-    /4 h 50 min.*1 stop · BOM.*\+1 day/,
+    /4 h 50 min.*\+1 day.*1 stop · BOM/,
   );
   expect(textsOf('price')).toEqual(['₹4,100', '₹5,400', '₹6,200']);
 
